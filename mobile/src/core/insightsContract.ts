@@ -1,0 +1,71 @@
+import { z } from 'zod/v3';
+import { TEMPLATE_KEYS } from './compoundTemplates';
+import { LAB_MARKER_KEYS, LAB_MARKER_UNITS } from './labMarkers';
+import { LANGUAGES } from './languages';
+import { MAX_AMOUNT, SCORE_RANGE, WEIGHT_KG_RANGE } from './limits';
+import { DOSE_UNITS } from './model';
+
+export const INSIGHTS_DAY_COUNT = 90;
+
+const LISTED_LAB_UNITS: string[] = Object.values(LAB_MARKER_UNITS).flat();
+
+/** Stands for a name that the user typed, which never leaves the phone. */
+const customKey = z.string().regex(/^custom[1-9]\d{0,3}$/);
+const dayOffset = z
+  .number()
+  .int()
+  .min(1 - INSIGHTS_DAY_COUNT)
+  .max(0);
+const score = z.number().int().min(SCORE_RANGE.min).max(SCORE_RANGE.max);
+
+const dose = z.strictObject({
+  dayOffset,
+  compound: z.enum(TEMPLATE_KEYS).or(customKey),
+  amount: z.number().positive().max(MAX_AMOUNT),
+  unit: z.enum(DOSE_UNITS),
+});
+
+const checkIn = z.strictObject({
+  dayOffset,
+  energy: score,
+  mood: score,
+  sleep: score,
+  libido: score,
+  morningErection: score.nullable(),
+});
+
+const weight = z.strictObject({
+  dayOffset,
+  kg: z.number().min(WEIGHT_KG_RANGE.min).max(WEIGHT_KG_RANGE.max),
+});
+
+const lab = z.strictObject({
+  dayOffset,
+  marker: z.enum(LAB_MARKER_KEYS).or(customKey),
+  value: z.number().min(0).max(MAX_AMOUNT),
+  /** `null` in place of a unit that the user typed. */
+  unit: z
+    .string()
+    .refine((unit) => LISTED_LAB_UNITS.includes(unit), 'Expected a listed lab unit or null')
+    .nullable(),
+});
+
+/** The body of `POST /insights`. The app and the proxy both use this schema. */
+export const insightsRequestSchema = z.strictObject({
+  installToken: z.string().regex(/^[\w-]{16,128}$/),
+  language: z.enum(LANGUAGES),
+  doses: z.array(dose),
+  checkIns: z.array(checkIn),
+  weights: z.array(weight),
+  labs: z.array(lab),
+});
+
+export const insightsResponseSchema = z.object({
+  body: z.string().trim().min(1),
+  periodStart: z.string().date(),
+  periodEnd: z.string().date(),
+});
+
+export type InsightsRequest = z.infer<typeof insightsRequestSchema>;
+export type InsightsResponse = z.infer<typeof insightsResponseSchema>;
+export type InsightsSeries = Pick<InsightsRequest, 'doses' | 'checkIns' | 'weights' | 'labs'>;

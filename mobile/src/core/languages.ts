@@ -1,0 +1,3 @@
+export const LANGUAGES = ['en', 'ja', 'zh-Hans', 'de', 'fr', 'ko', 'es', 'pt-BR'] as const;
+
+export type Language = (typeof LANGUAGES)[number];
