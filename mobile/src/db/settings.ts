@@ -1,0 +1,37 @@
+import type { Settings } from '@/core/model';
+import type { Database } from './database';
+import { settings } from './schema';
+
+const SETTINGS_ROW_ID = 1;
+
+export const DEFAULT_SETTINGS: Settings = {
+  lockEnabled: false,
+  rotationDays: 7,
+  weightUnit: null,
+  disclaimerAcceptedAt: null,
+  protocolType: null,
+  healthSyncOn: false,
+  lastHealthSync: null,
+  aiConsentAt: null,
+  isPro: false,
+  proExpiresAt: null,
+  showReminderDetails: false,
+  tracksMorningErection: true,
+  lastBackupAt: null,
+};
+
+/** The row exists from the first update on. */
+export function readSettings(database: Database): Settings {
+  const [row] = database.select().from(settings).all();
+  if (!row) return DEFAULT_SETTINGS;
+  const { id, ...storedSettings } = row;
+  return storedSettings;
+}
+
+export function updateSettings(database: Database, changes: Partial<Settings>): void {
+  database
+    .insert(settings)
+    .values({ id: SETTINGS_ROW_ID, ...DEFAULT_SETTINGS, ...changes })
+    .onConflictDoUpdate({ target: settings.id, set: changes })
+    .run();
+}
