@@ -1,0 +1,20 @@
+import type { DecimalSeparator } from '@/core/decimalInput';
+import type { WeightUnit } from '@/core/model';
+
+export interface LocaleSettings {
+  /** BCP 47 tags in the user's order of preference; never empty. */
+  languageTags: string[];
+  decimalSeparator: DecimalSeparator;
+  /** `null` when the device does not say; the language then decides. */
+  uses24HourClock: boolean | null;
+  /** 0 (Sunday) to 6. */
+  firstWeekday: number;
+  regionWeightUnit: WeightUnit;
+  timeZone: string | null;
+}
+
+export interface DeviceLocale {
+  readSettings(): LocaleSettings;
+  /** Restarts the JavaScript runtime, the only way that Hermes picks up a new time zone. */
+  restartRuntime(): Promise<void>;
+}
