@@ -6,6 +6,10 @@ import { MAX_AMOUNT, SCORE_RANGE, WEIGHT_KG_RANGE } from './limits';
 import { DOSE_UNITS } from './model';
 
 export const INSIGHTS_DAY_COUNT = 90;
+/** The app stops waiting after this long, so the proxy must answer sooner. */
+export const INSIGHTS_TIMEOUT_MILLISECONDS = 30_000;
+/** Successful generations per install token and UTC day. */
+export const INSIGHTS_DAILY_LIMIT = 5;
 
 const LISTED_LAB_UNITS: string[] = Object.values(LAB_MARKER_UNITS).flat();
 
@@ -65,6 +69,9 @@ export const insightsResponseSchema = z.object({
   periodStart: z.string().date(),
   periodEnd: z.string().date(),
 });
+
+/** The body of the one 429 that means the install's daily limit, not a busy proxy. */
+export const dailyLimitErrorSchema = z.object({ error: z.literal('dailyLimit') });
 
 export type InsightsRequest = z.infer<typeof insightsRequestSchema>;
 export type InsightsResponse = z.infer<typeof insightsResponseSchema>;
