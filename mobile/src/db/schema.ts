@@ -197,6 +197,19 @@ export const weightEntries = sqliteTable(
   ],
 );
 
+/** The Health samples that were imported or skipped as duplicates; none is imported again. */
+export const healthImports = sqliteTable('health_imports', {
+  id: text('id').primaryKey(),
+});
+
+/**
+ * The weight entries that Health already has. There is no foreign key, so that undoing an entry's
+ * deletion does not export it again.
+ */
+export const healthExports = sqliteTable('health_exports', {
+  id: text('id').primaryKey(),
+});
+
 export const labResults = sqliteTable(
   'lab_results',
   {

@@ -57,6 +57,14 @@ CREATE INDEX `dose_logs_by_time` ON `dose_logs` (`taken_at`,`id`);--> statement-
 CREATE INDEX `dose_logs_by_compound` ON `dose_logs` (`compound_id`,`taken_at`,`id`);--> statement-breakpoint
 CREATE INDEX `dose_logs_by_zone` ON `dose_logs` (`site_zone`,`taken_at`);--> statement-breakpoint
 CREATE INDEX `dose_logs_by_vial` ON `dose_logs` (`vial_id`);--> statement-breakpoint
+CREATE TABLE `health_exports` (
+	`id` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `health_imports` (
+	`id` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `insights` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` text NOT NULL,
