@@ -1,0 +1,143 @@
+import { and, desc, eq, gte, inArray, lt, lte, ne } from 'drizzle-orm';
+import { addDays, toInstant, toLocalDate, type LocalDate } from '@/core/calendar';
+import {
+  findPreselectedDose,
+  getLookbackDate,
+  listNextDoses,
+  listOpenDoses,
+  sortByDistance,
+  type ScheduledDose,
+  type TrackedSchedule,
+} from '@/core/dueDoses';
+import { INTERVAL_DAYS_RANGE } from '@/core/limits';
+import type { DoseLog } from '@/core/model';
+import { getAmountOnDate } from '@/core/occurrences';
+import type { ScheduleDetails } from '@/core/scheduleDetails';
+import type { Database } from './database';
+import { findSchedule, listActiveSchedules } from './schedules';
+import { doseLogs } from './schema';
+
+export interface OccurrenceChoices {
+  /** The open doses of the 30 days up to `takenAt` and each schedule's next one, nearest first. */
+  openDoses: ScheduledDose[];
+  /** `null` means an extra dose. */
+  preselectedDose: ScheduledDose | null;
+}
+
+interface OccurrenceChoicesQuery {
+  compoundId: string;
+  takenAt: Date;
+  /** The log being edited, whose own occurrence counts as open. */
+  editedLogId?: string;
+}
+
+interface ClearedDatesQuery {
+  today: LocalDate;
+  toDate?: LocalDate;
+  excludedLogId?: string;
+}
+
+/** The active schedules, with everything cleared from their lookback dates on. */
+export function listTrackedSchedules(database: Database, today: LocalDate): TrackedSchedule[] {
+  return attachClearedDates(database, listActiveSchedules(database), { today });
+}
+
+/** What the "Counts as" row of Log Dose offers for a dose of `compoundId` at `takenAt`. */
+export function readOccurrenceChoices(
+  database: Database,
+  { compoundId, takenAt, editedLogId }: OccurrenceChoicesQuery,
+): OccurrenceChoices {
+  const today = toLocalDate(takenAt);
+  const toDate = addDays(today, INTERVAL_DAYS_RANGE.max);
+  const schedules = attachClearedDates(
+    database,
+    listActiveSchedules(database).filter(({ compound }) => compound.id === compoundId),
+    { today, toDate, excludedLogId: editedLogId },
+  );
+  const passedDoses = schedules
+    .flatMap((tracked) =>
+      listOpenDoses([tracked], {
+        fromDate: getLookbackDate(tracked.schedule, today),
+        toDate: today,
+      }),
+    )
+    .filter(({ dueAt }) => dueAt <= takenAt);
+  const nextDoses = listNextDoses(schedules, takenAt).filter(({ date }) => date <= toDate);
+  return {
+    openDoses: sortByDistance([...passedDoses, ...nextDoses], takenAt),
+    preselectedDose: findPreselectedDose(schedules, takenAt),
+  };
+}
+
+/** Resolves a log's link, whether or not it is open. `null` when the schedule was deleted. */
+export function findScheduledDose(
+  database: Database,
+  { scheduleId, scheduledDate }: { scheduleId: string; scheduledDate: LocalDate },
+): ScheduledDose | null {
+  const details = findSchedule(database, scheduleId);
+  if (details === null) return null;
+  const { schedule, titrationSteps, compound } = details;
+  return {
+    schedule,
+    compound,
+    date: scheduledDate,
+    dueAt: toInstant(scheduledDate, schedule.timeOfDay),
+    amount: getAmountOnDate(schedule, titrationSteps, scheduledDate),
+  };
+}
+
+/** The schedule's last taken dose before `dose`, which the "New step" notice compares with. */
+export function findLastTakenAmount(
+  database: Database,
+  { schedule, date }: ScheduledDose,
+): Pick<DoseLog, 'amount' | 'unit'> | null {
+  const [lastTaken] = database
+    .select({ amount: doseLogs.amount, unit: doseLogs.unit })
+    .from(doseLogs)
+    .where(
+      and(
+        eq(doseLogs.scheduleId, schedule.id),
+        lt(doseLogs.scheduledDate, date),
+        eq(doseLogs.status, 'taken'),
+      ),
+    )
+    .orderBy(desc(doseLogs.scheduledDate))
+    .limit(1)
+    .all();
+  return lastTaken ?? null;
+}
+
+/** Runs one statement for any number of schedules. */
+function attachClearedDates(
+  database: Database,
+  schedules: ScheduleDetails[],
+  { today, toDate, excludedLogId }: ClearedDatesQuery,
+): TrackedSchedule[] {
+  const [fromDate] = schedules.map(({ schedule }) => getLookbackDate(schedule, today)).sort();
+  if (fromDate === undefined) return [];
+  const scheduleIds = schedules.map(({ schedule }) => schedule.id);
+  const links = database
+    .select({
+      scheduleId: doseLogs.scheduleId,
+      date: doseLogs.scheduledDate,
+      takenAt: doseLogs.takenAt,
+    })
+    .from(doseLogs)
+    .where(
+      and(
+        inArray(doseLogs.scheduleId, scheduleIds),
+        gte(doseLogs.scheduledDate, fromDate),
+        toDate === undefined ? undefined : lte(doseLogs.scheduledDate, toDate),
+        excludedLogId === undefined ? undefined : ne(doseLogs.id, excludedLogId),
+      ),
+    )
+    .all();
+  return schedules.map((details) => ({
+    ...details,
+    clearedDates: new Map(
+      links
+        .filter(({ scheduleId }) => scheduleId === details.schedule.id)
+        .flatMap(({ date, takenAt }) => (date === null ? [] : [[date, takenAt]])),
+    ),
+  }));
+}
