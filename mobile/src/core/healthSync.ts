@@ -1,0 +1,90 @@
+import { MILLISECONDS_PER_DAY, MILLISECONDS_PER_MINUTE, type RecordedDateTime } from './calendar';
+import { WEIGHT_KG_RANGE } from './limits';
+import type { WeightEntry } from './model';
+import { roundHalfUp } from './rounding';
+
+const DUPLICATE_MILLISECONDS = MILLISECONDS_PER_MINUTE;
+const DUPLICATE_KG = 0.05;
+/** A scale's app can deliver a sample long after it was measured, so each read overlaps the last. */
+const READ_OVERLAP_DAY_COUNT = 90;
+
+export interface Measurement {
+  measuredAt: Date;
+  kg: number;
+}
+
+export interface MeasurementSet {
+  add(measurement: Measurement): void;
+  hasDuplicate(measurement: Measurement): boolean;
+}
+
+export function toMeasurement({ measuredAt, kg }: WeightEntry): Measurement {
+  return { measuredAt: new Date(measuredAt), kg };
+}
+
+export function isDuplicateMeasurement(first: Measurement, second: Measurement): boolean {
+  return (
+    Math.abs(first.measuredAt.getTime() - second.measuredAt.getTime()) <= DUPLICATE_MILLISECONDS &&
+    roundHalfUp(Math.abs(first.kg - second.kg), 6) <= DUPLICATE_KG
+  );
+}
+
+export function isImportableSample(sample: { kg: number; isOwnSample: boolean }): boolean {
+  const { min, max } = WEIGHT_KG_RANGE;
+  return !sample.isOwnSample && sample.kg >= min && sample.kg <= max;
+}
+
+function getBucketIndex({ measuredAt }: Measurement): number {
+  return Math.floor(measuredAt.getTime() / DUPLICATE_MILLISECONDS);
+}
+
+/** Buckets by minute, so that comparing two histories takes linear time. */
+export function createMeasurementSet(measurements: Measurement[]): MeasurementSet {
+  const buckets = new Map<number, Measurement[]>();
+
+  function add(measurement: Measurement): void {
+    const index = getBucketIndex(measurement);
+    buckets.set(index, [...(buckets.get(index) ?? []), measurement]);
+  }
+
+  function hasDuplicate(measurement: Measurement): boolean {
+    const index = getBucketIndex(measurement);
+    return [index - 1, index, index + 1].some((nearbyIndex) =>
+      buckets.get(nearbyIndex)?.some((other) => isDuplicateMeasurement(measurement, other)),
+    );
+  }
+
+  measurements.forEach(add);
+  return { add, hasDuplicate };
+}
+
+/** Drops each candidate that duplicates one of `knownMeasurements` or an earlier candidate. */
+export function removeDuplicates<Candidate extends Measurement>(
+  candidates: Candidate[],
+  knownMeasurements: Measurement[],
+): Candidate[] {
+  const known = createMeasurementSet(knownMeasurements);
+  const uniqueCandidates: Candidate[] = [];
+  for (const candidate of candidates) {
+    if (known.hasDuplicate(candidate)) continue;
+    known.add(candidate);
+    uniqueCandidates.push(candidate);
+  }
+  return uniqueCandidates;
+}
+
+/**
+ * The start of the period to read from Health: everything on the first sync. It also covers
+ * `unexportedEntries`, so that a write that Health already has is recognized.
+ */
+export function getReadStart(
+  lastSync: RecordedDateTime | null,
+  unexportedEntries: WeightEntry[],
+): Date {
+  if (lastSync === null) return new Date(0);
+  const startTime = unexportedEntries.reduce(
+    (time, entry) => Math.min(time, Date.parse(entry.measuredAt) - DUPLICATE_MILLISECONDS),
+    Date.parse(lastSync) - READ_OVERLAP_DAY_COUNT * MILLISECONDS_PER_DAY,
+  );
+  return new Date(startTime);
+}

@@ -1,0 +1,80 @@
+import { and, asc, desc, eq, gt, gte, lt, lte, sql } from 'drizzle-orm';
+import { addDays, getRecordedDate, type RecordedDateTime } from '@/core/calendar';
+import type { Compound, DoseLog, ProgressPhoto, WeightEntry } from '@/core/model';
+import type { Database } from './database';
+import { compounds, doseLogs, progressPhotos, weightEntries } from './schema';
+
+export const PHOTO_PAGE_SIZE = 30;
+
+export type PhotoCursor = Pick<ProgressPhoto, 'takenAt' | 'id'>;
+export type PhotoDose = Pick<DoseLog, 'id' | 'amount' | 'unit'> &
+  Pick<Compound, 'name' | 'category'>;
+
+/** What the logbook holds around a photo. */
+export interface PhotoRecords {
+  /** The doses taken on the photo's date. */
+  doses: PhotoDose[];
+  nearestWeight: WeightEntry | null;
+}
+
+/** Newest first. `cursor` is the last photo of the previous page. */
+export function listPhotoPage(database: Database, cursor: PhotoCursor | null): ProgressPhoto[] {
+  const { takenAt, id } = progressPhotos;
+  return database
+    .select()
+    .from(progressPhotos)
+    .where(cursor ? sql`(${takenAt}, ${id}) < (${cursor.takenAt}, ${cursor.id})` : undefined)
+    .orderBy(desc(takenAt), desc(id))
+    .limit(PHOTO_PAGE_SIZE)
+    .all();
+}
+
+/** The `fileNames` that no photo refers to. One JSON parameter holds any number of them. */
+export function listUnreferencedFileNames(database: Database, fileNames: string[]): string[] {
+  const rows = database.all<{ value: string }>(sql`
+    SELECT value FROM json_each(${JSON.stringify(fileNames)})
+    WHERE value NOT IN (SELECT ${progressPhotos.filePath} FROM ${progressPhotos})
+  `);
+  return rows.map((row) => row.value);
+}
+
+function listDosesOfDay(database: Database, takenAt: RecordedDateTime): PhotoDose[] {
+  const date = getRecordedDate(takenAt);
+  return database
+    .select({
+      id: doseLogs.id,
+      amount: doseLogs.amount,
+      unit: doseLogs.unit,
+      name: compounds.name,
+      category: compounds.category,
+    })
+    .from(doseLogs)
+    .innerJoin(compounds, eq(compounds.id, doseLogs.compoundId))
+    .where(
+      and(
+        gte(doseLogs.takenAt, date),
+        lt(doseLogs.takenAt, addDays(date, 1)),
+        eq(doseLogs.status, 'taken'),
+      ),
+    )
+    .orderBy(asc(doseLogs.takenAt))
+    .all();
+}
+
+function findNearestWeight(database: Database, takenAt: RecordedDateTime): WeightEntry | null {
+  const { measuredAt } = weightEntries;
+  const selectWeights = () => database.select().from(weightEntries).limit(1);
+  const [earlier] = selectWeights().where(lte(measuredAt, takenAt)).orderBy(desc(measuredAt)).all();
+  const [later] = selectWeights().where(gt(measuredAt, takenAt)).orderBy(asc(measuredAt)).all();
+  if (!earlier || !later) return earlier ?? later ?? null;
+  const getDistance = (entry: WeightEntry) =>
+    Math.abs(Date.parse(entry.measuredAt) - Date.parse(takenAt));
+  return getDistance(later) < getDistance(earlier) ? later : earlier;
+}
+
+export function readPhotoRecords(database: Database, takenAt: RecordedDateTime): PhotoRecords {
+  return {
+    doses: listDosesOfDay(database, takenAt),
+    nearestWeight: findNearestWeight(database, takenAt),
+  };
+}
