@@ -28,3 +28,23 @@ export const LAB_MARKER_UNITS = {
 export type LabMarkerKey = keyof typeof LAB_MARKER_UNITS;
 
 export const LAB_MARKER_KEYS = Object.keys(LAB_MARKER_UNITS) as [LabMarkerKey, ...LabMarkerKey[]];
+
+/** Markers are the same regardless of case and outer spaces. */
+export function normalizeMarker(marker: string): string {
+  return marker.trim().toLowerCase();
+}
+
+const MARKER_KEYS_BY_NORMALIZED_KEY = new Map(
+  LAB_MARKER_KEYS.map((markerKey) => [normalizeMarker(markerKey), markerKey]),
+);
+
+/** Returns `null` for a free-text marker. */
+export function findMarkerKey(marker: string): LabMarkerKey | null {
+  return MARKER_KEYS_BY_NORMALIZED_KEY.get(normalizeMarker(marker)) ?? null;
+}
+
+/** Empty for a free-text marker. */
+export function listMarkerUnits(marker: string): readonly string[] {
+  const markerKey = findMarkerKey(marker);
+  return markerKey === null ? [] : LAB_MARKER_UNITS[markerKey];
+}

@@ -1,0 +1,120 @@
+import { and, asc, between, desc, gte, lt, sql, type SQL } from 'drizzle-orm';
+import { addDays, getRecordedDate, type LocalDate, type RecordedDateTime } from '@/core/calendar';
+import type { WeightEntry } from '@/core/model';
+import type { Database, UndoWrite } from './database';
+import { deleteRow, findRow, saveRow } from './rows';
+import { weightEntries } from './schema';
+
+export type WeightCursor = Pick<WeightEntry, 'measuredAt' | 'id'>;
+
+export interface WeightListItem {
+  entry: WeightEntry;
+  /** `null` for the oldest entry on or after the history start date. */
+  previousEntry: WeightEntry | null;
+}
+
+export interface WeightPage {
+  items: WeightListItem[];
+  nextCursor: WeightCursor | null;
+}
+
+const WEIGHT_PAGE_SIZE = 40;
+
+const { measuredAt, id } = weightEntries;
+
+export function findWeightEntry(database: Database, entryId: string): WeightEntry | null {
+  return findRow(database, weightEntries, entryId);
+}
+
+export function saveWeightEntry(database: Database, entry: WeightEntry): UndoWrite {
+  return saveRow(database, weightEntries, entry);
+}
+
+export function deleteWeightEntry(database: Database, entryId: string): UndoWrite {
+  return deleteRow(database, weightEntries, entryId);
+}
+
+function isInHistory(startDate: LocalDate | null): SQL | undefined {
+  return startDate === null ? undefined : gte(measuredAt, startDate);
+}
+
+function isBefore(cursor: WeightCursor | null): SQL | undefined {
+  if (cursor === null) return undefined;
+  return sql`(${measuredAt}, ${id}) < (${cursor.measuredAt}, ${cursor.id})`;
+}
+
+function listNewestFirst(database: Database, where: SQL | undefined, limit: number): WeightEntry[] {
+  return database
+    .select()
+    .from(weightEntries)
+    .where(where)
+    .orderBy(desc(measuredAt), desc(id))
+    .limit(limit)
+    .all();
+}
+
+/** With `startDate`, an entry from before that date is not returned. */
+export function findLatestWeightEntry(
+  database: Database,
+  startDate: LocalDate | null = null,
+): WeightEntry | null {
+  return listNewestFirst(database, isInHistory(startDate), 1)[0] ?? null;
+}
+
+export function findEarliestWeightEntry(
+  database: Database,
+  startDate: LocalDate | null = null,
+): WeightEntry | null {
+  const [entry] = database
+    .select()
+    .from(weightEntries)
+    .where(isInHistory(startDate))
+    .orderBy(asc(measuredAt), asc(id))
+    .limit(1)
+    .all();
+  return entry ?? null;
+}
+
+export function findPreviousWeightEntry(
+  database: Database,
+  entry: WeightCursor,
+  startDate: LocalDate | null = null,
+): WeightEntry | null {
+  return listNewestFirst(database, and(isBefore(entry), isInHistory(startDate)), 1)[0] ?? null;
+}
+
+/** The entry nearest in elapsed time to `dateTime`, at most `maxDayCount` calendar days away. */
+export function findNearestWeightEntry(
+  database: Database,
+  dateTime: RecordedDateTime,
+  maxDayCount: number,
+): WeightEntry | null {
+  const date = getRecordedDate(dateTime);
+  const [entry] = database
+    .select()
+    .from(weightEntries)
+    .where(between(measuredAt, addDays(date, -maxDayCount), addDays(date, maxDayCount + 1)))
+    .orderBy(sql`abs(julianday(${measuredAt}) - julianday(${dateTime}))`)
+    .limit(1)
+    .all();
+  return entry ?? null;
+}
+
+export function hasWeightEntriesBefore(database: Database, date: LocalDate): boolean {
+  return listNewestFirst(database, lt(measuredAt, date), 1).length > 0;
+}
+
+/** Newest first. `cursor` is the previous page's `nextCursor`, or `null` for the first page. */
+export function readWeightPage(
+  database: Database,
+  { startDate, cursor }: { startDate: LocalDate | null; cursor: WeightCursor | null },
+): WeightPage {
+  const where = and(isBefore(cursor), isInHistory(startDate));
+  // The extra row is the last item's previous entry, and shows that another page exists.
+  const entries = listNewestFirst(database, where, WEIGHT_PAGE_SIZE + 1);
+  const items = entries
+    .slice(0, WEIGHT_PAGE_SIZE)
+    .map((entry, index) => ({ entry, previousEntry: entries[index + 1] ?? null }));
+  const lastItem = items.at(-1);
+  return { items, nextCursor: lastItem?.previousEntry ? lastItem.entry : null };
+}
