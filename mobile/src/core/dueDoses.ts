@@ -48,6 +48,11 @@ export function isOverdue({ dueAt }: Occurrence, now: Date): boolean {
   return dueAt <= now;
 }
 
+export function getOverdueRange(now: Date): DateRange {
+  const today = toLocalDate(now);
+  return { fromDate: addDays(today, 1 - OVERDUE_DAY_COUNT), toDate: today };
+}
+
 /** The earliest date that can be due on `today`. An interval over 30 days extends the window. */
 export function getLookbackDate({ intervalDays }: Schedule, today: LocalDate): LocalDate {
   return addDays(today, -Math.max(OVERDUE_DAY_COUNT - 1, intervalDays ?? 0));
@@ -67,19 +72,29 @@ export function listNextDoses(schedules: TrackedSchedule[], after: Date): Schedu
 }
 
 export function selectDueDoses(schedules: TrackedSchedule[], now: Date): DueDoses {
-  const today = toLocalDate(now);
   const currentDoses = listCurrentDoses(schedules, now);
   const currentKeys = new Set(currentDoses.map(getDoseKey));
-  const earlierDoses = listOpenDoses(schedules, {
-    fromDate: addDays(today, 1 - OVERDUE_DAY_COUNT),
-    toDate: today,
-  }).filter((dose) => isOverdue(dose, now) && !currentKeys.has(getDoseKey(dose)));
+  const earlierDoses = listOpenDoses(schedules, getOverdueRange(now)).filter(
+    (dose) => isOverdue(dose, now) && !currentKeys.has(getDoseKey(dose)),
+  );
   return { currentDoses, earlierDoses };
 }
 
 /** The doses that Today shows at `now`: at most one per schedule, ordered by `dueAt`. */
 export function listCurrentDoses(schedules: TrackedSchedule[], now: Date): ScheduledDose[] {
   return sortByDueAt(schedules.flatMap((tracked) => findCurrentDose(tracked, now) ?? []));
+}
+
+/**
+ * The schedules that have earlier doses, with `trackingStartDate` moved past those doses: to today,
+ * or to the date of an overdue dose that Today still shows.
+ */
+export function listDismissedSchedules(schedules: TrackedSchedule[], now: Date): Schedule[] {
+  return schedules.flatMap((tracked) => {
+    const { currentDoses, earlierDoses } = selectDueDoses([tracked], now);
+    if (earlierDoses.length === 0) return [];
+    return { ...tracked.schedule, trackingStartDate: currentDoses[0]?.date ?? toLocalDate(now) };
+  });
 }
 
 /** The occurrence that a dose taken at `takenAt` counts as, or `null` for an extra dose. */
@@ -107,7 +122,7 @@ export function findNearestDose(doses: ScheduledDose[], instant: Date): Schedule
   return sortByDistance(doses, instant)[0] ?? null;
 }
 
-export function sortByDueAt(doses: ScheduledDose[]): ScheduledDose[] {
+function sortByDueAt(doses: ScheduledDose[]): ScheduledDose[] {
   return [...doses].sort((a, b) => a.dueAt.getTime() - b.dueAt.getTime());
 }
 
@@ -130,8 +145,9 @@ function findCurrentDose(tracked: TrackedSchedule, now: Date): ScheduledDose | n
   return findNearestDose(selectOpenDoses(tracked, candidates), now);
 }
 
-/** Once a later dose has been logged early, offering a missed one would invite a double dose. */
+/** Once a later dose has been logged early, offering an earlier day's would invite a double dose. */
 function isSuperseded({ clearedDates }: TrackedSchedule, { date }: Occurrence, now: Date): boolean {
+  if (date === toLocalDate(now)) return false;
   return [...clearedDates].some(
     ([clearedDate, takenAt]) => clearedDate > date && new Date(takenAt) <= now,
   );

@@ -3,9 +3,12 @@ import { addDays, toInstant, toLocalDate, type LocalDate } from '@/core/calendar
 import {
   findPreselectedDose,
   getLookbackDate,
+  listDismissedSchedules,
   listNextDoses,
   listOpenDoses,
+  selectDueDoses,
   sortByDistance,
+  type DueDoses,
   type ScheduledDose,
   type TrackedSchedule,
 } from '@/core/dueDoses';
@@ -13,9 +16,10 @@ import { INTERVAL_DAYS_RANGE } from '@/core/limits';
 import type { DoseLog } from '@/core/model';
 import { getAmountOnDate } from '@/core/occurrences';
 import type { ScheduleDetails } from '@/core/scheduleDetails';
-import type { Database } from './database';
+import { combineUndoWrites, type Database, type UndoWrite } from './database';
+import { saveRow } from './rows';
 import { findSchedule, listActiveSchedules } from './schedules';
-import { doseLogs } from './schema';
+import { doseLogs, schedules as schedulesTable } from './schema';
 
 export interface OccurrenceChoices {
   /** The open doses of the 30 days up to `takenAt` and each schedule's next one, nearest first. */
@@ -40,6 +44,20 @@ interface ClearedDatesQuery {
 /** The active schedules, with everything cleared from their lookback dates on. */
 export function listTrackedSchedules(database: Database, today: LocalDate): TrackedSchedule[] {
   return attachClearedDates(database, listActiveSchedules(database), { today });
+}
+
+export function readDueDoses(database: Database, now: Date): DueDoses {
+  return selectDueDoses(listTrackedSchedules(database, toLocalDate(now)), now);
+}
+
+/** Stops counting the earlier overdue doses. It writes no logs. */
+export function dismissEarlierDoses(database: Database, now: Date): UndoWrite {
+  const schedules = listTrackedSchedules(database, toLocalDate(now));
+  return combineUndoWrites(
+    listDismissedSchedules(schedules, now).map((schedule) =>
+      saveRow(database, schedulesTable, schedule),
+    ),
+  );
 }
 
 /** What the "Counts as" row of Log Dose offers for a dose of `compoundId` at `takenAt`. */
