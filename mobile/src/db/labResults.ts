@@ -1,6 +1,7 @@
 import { and, desc, getTableColumns, gte, inArray, lt, sql, type SQL } from 'drizzle-orm';
 import type { LocalDate } from '@/core/calendar';
 import { normalizeMarker } from '@/core/labMarkers';
+import type { DatedLabMeasurement } from '@/core/labTrend';
 import type { LabResult } from '@/core/model';
 import type { Database, UndoWrite } from './database';
 import { deleteRow, findRow, saveRow } from './rows';
@@ -22,8 +23,6 @@ export interface LabPage {
   items: LabListItem[];
   nextCursor: LabCursor | null;
 }
-
-export type LabSeriesResult = Pick<LabResult, 'marker' | 'value' | 'unit' | 'drawnOn'>;
 
 interface LabRow {
   result: LabResult;
@@ -139,7 +138,7 @@ export function readLabPage(
 }
 
 /** One marker's values for its trend chart, oldest first. */
-export function listLabSeries(database: Database, marker: string): LabSeriesResult[] {
+export function listLabSeries(database: Database, marker: string): DatedLabMeasurement[] {
   return database
     .select({ marker: markerColumn, value, unit, drawnOn })
     .from(labResults)

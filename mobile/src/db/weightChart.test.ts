@@ -4,7 +4,7 @@ import { addDays } from '@/core/calendar';
 import { dateTimeToChartDay } from '@/core/chartSeries';
 import { insertRows } from './rows';
 import { compounds, doseLogs, weightEntries } from './schema';
-import { listDoseMarkers, readWeightSeries } from './weightChart';
+import { listChartCompounds, listDoseMarkers, readWeightSeries } from './weightChart';
 
 const LAST_30_DAYS = { fromDate: '2026-12-13', toDate: '2027-01-11' };
 const TEN_YEARS = { fromDate: '2017-01-11', toDate: '2027-01-11' };
@@ -17,7 +17,10 @@ let database;
 
 beforeEach(async () => {
   database = await createTestDatabase();
-  insertRows(database, compounds, [buildCompound(), buildCompound({ id: 'other' })]);
+  insertRows(database, compounds, [
+    buildCompound(),
+    buildCompound({ id: 'other', category: 'peptide' }),
+  ]);
 });
 
 function insertWeights(overridesList) {
@@ -88,4 +91,14 @@ test('downsampled markers keep the first dose of a new amount', () => {
   const markers = listDoseMarkers(database, 'compound', TEN_YEARS);
   expect(markers).toHaveLength(119);
   expect(markers.find(({ amount }) => amount === 5).takenAt).toBe(DAILY_TIMES[40]);
+});
+
+test('a compound without a taken dose is not offered for the chart', () => {
+  insertDoses([{ compoundId: 'compound', status: 'skipped' }, { compoundId: 'other' }]);
+  expect(listChartCompounds(database).map(({ id }) => id)).toEqual(['other']);
+});
+
+test('a GLP-1 is offered before a compound with a later dose', () => {
+  insertDoses([{ takenAt: '2027-01-04T08:00:00+01:00' }, { compoundId: 'other' }]);
+  expect(listChartCompounds(database).map(({ id }) => id)).toEqual(['compound', 'other']);
 });

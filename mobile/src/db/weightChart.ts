@@ -1,10 +1,11 @@
-import { and, count, eq, gte, lt, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, gte, isNotNull, lt, ne, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { addDays, toEpochDay, type DateRange } from '@/core/calendar';
 import { getBucketDayCount, MAX_CHART_POINT_COUNT } from '@/core/chartSeries';
+import type { Compound } from '@/core/model';
 import type { DoseMarker, WeightSample, WeightSummary } from '@/core/weightChart';
 import type { Database } from './database';
-import { doseLogs, weightEntries } from './schema';
+import { compounds, doseLogs, weightEntries } from './schema';
 
 export interface WeightSeries {
   /** In time order. */
@@ -89,5 +90,24 @@ export function listDoseMarkers(
     .where(and(eq(doseLogs.compoundId, compoundId), eq(status, 'taken'), isInRange(takenAt, range)))
     .groupBy(toBucketIndex(takenAt, range), amount, unit)
     .orderBy(firstTakenAt)
+    .all();
+}
+
+/**
+ * The compounds that have a taken dose, most relevant to weight first: active before archived,
+ * GLP-1 before other categories, then by latest dose.
+ */
+export function listChartCompounds(database: Database): Compound[] {
+  const latestTakenAt = sql`(${database
+    .select({ takenAt: doseLogs.takenAt })
+    .from(doseLogs)
+    .where(and(eq(doseLogs.compoundId, compounds.id), eq(doseLogs.status, 'taken')))
+    .orderBy(desc(doseLogs.takenAt))
+    .limit(1)})`;
+  return database
+    .select()
+    .from(compounds)
+    .where(isNotNull(latestTakenAt))
+    .orderBy(compounds.archived, ne(compounds.category, 'glp1'), desc(latestTakenAt))
     .all();
 }
