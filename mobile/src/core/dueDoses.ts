@@ -19,7 +19,7 @@ import type { ScheduleDetails } from './scheduleDetails';
 /** Open occurrences stay overdue for this many days, today included. */
 export const OVERDUE_DAY_COUNT = 30;
 
-const LINK_WINDOW_MILLISECONDS = 12 * MILLISECONDS_PER_HOUR;
+export const LINK_WINDOW_MILLISECONDS = 12 * MILLISECONDS_PER_HOUR;
 
 /** An active schedule with the occurrences that logs have cleared. */
 export interface TrackedSchedule extends ScheduleDetails {
