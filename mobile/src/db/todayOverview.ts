@@ -1,0 +1,129 @@
+import { and, between, eq, gte, inArray, lt, notExists, or } from 'drizzle-orm';
+import { addDays, toLocalDate, toRecordedDateTime, type DateRange } from '@/core/calendar';
+import { getWeekRange, listDayDoses, type CompoundDoseLog, type DayDoses } from '@/core/dayDoses';
+import { calculateDoseRatio, type DoseAmount } from '@/core/doseUnits';
+import {
+  findNearestDose,
+  listNextDoses,
+  selectDueDoses,
+  type ScheduledDose,
+} from '@/core/dueDoses';
+import type { Compound } from '@/core/model';
+import { getZoneAges, type ZoneAges } from '@/core/siteRotation';
+import { suggestSiteZones } from '@/core/siteSuggestion';
+import type { SiteZone } from '@/core/siteZones';
+import { listCompounds } from './compounds';
+import type { Database } from './database';
+import { findLastTakenAmount, listTrackedSchedules } from './dueDoses';
+import { compounds, doseLogs, schedules } from './schema';
+import { readSettings } from './settings';
+import { listLatestSiteDoses } from './siteUsage';
+
+export interface TodayDose extends ScheduledDose {
+  suggestedZone: SiteZone | null;
+  /** The schedule's last taken amount when it differs from this dose's: a new step. */
+  previousStep: DoseAmount | null;
+}
+
+export interface TodayOverview {
+  now: Date;
+  hasCompounds: boolean;
+  /** The dose nearest to `now` comes first; the others follow by time. */
+  dueDoses: TodayDose[];
+  earlierDoseCount: number;
+  /** The first dose to come, when nothing is due. */
+  nextDose: TodayDose | null;
+  week: DayDoses[];
+  zoneAges: ZoneAges;
+  /** Compounds with neither a schedule nor a log. One taken as needed leaves with its first log. */
+  unusedCompounds: Compound[];
+}
+
+export function readTodayOverview(database: Database, now: Date): TodayOverview {
+  const today = toLocalDate(now);
+  const range = getWeekRange(today);
+  const trackedSchedules = listTrackedSchedules(database, today);
+  const allCompounds = listCompounds(database);
+  const siteDoses = listLatestSiteDoses(database);
+
+  const { currentDoses, earlierDoses } = selectDueDoses(trackedSchedules, now);
+  const nearestDose = findNearestDose(currentDoses, now);
+  const shownDoses = nearestDose
+    ? [nearestDose, ...currentDoses.filter((dose) => dose !== nearestDose)]
+    : listNextDoses(trackedSchedules, now).slice(0, 1);
+  const suggestedZones = suggestSiteZones(
+    shownDoses.map(({ compound }) => compound.rotationZones),
+    siteDoses,
+  );
+  const todayDoses = shownDoses.map((dose, index) => ({
+    ...dose,
+    suggestedZone: suggestedZones[index] ?? null,
+    previousStep: findPreviousStep(database, dose),
+  }));
+
+  return {
+    now,
+    hasCompounds: allCompounds.some(({ archived }) => !archived),
+    dueDoses: nearestDose ? todayDoses : [],
+    earlierDoseCount: earlierDoses.length,
+    nextDose: nearestDose ? null : (todayDoses[0] ?? null),
+    week: listDayDoses(trackedSchedules, listRangeLogs(database, range, allCompounds), {
+      range,
+      now,
+    }),
+    zoneAges: getZoneAges(siteDoses, {
+      takenAt: toRecordedDateTime(now),
+      rotationDays: readSettings(database).rotationDays,
+    }),
+    unusedCompounds: listUnusedCompounds(database),
+  };
+}
+
+function findPreviousStep(database: Database, dose: ScheduledDose): DoseAmount | null {
+  const lastTaken = findLastTakenAmount(database, dose);
+  if (lastTaken === null) return null;
+  const ratio = calculateDoseRatio({ amount: dose.amount, unit: dose.compound.unit }, lastTaken);
+  // Amounts whose units do not convert, such as mg and mL, cannot be compared.
+  return ratio === null || ratio === 1 ? null : lastTaken;
+}
+
+/** The logs recorded in `range` and those that clear an occurrence in it, oldest first. */
+function listRangeLogs(
+  database: Database,
+  { fromDate, toDate }: DateRange,
+  allCompounds: Compound[],
+): CompoundDoseLog[] {
+  const isRecordedInRange = and(
+    gte(doseLogs.takenAt, fromDate),
+    lt(doseLogs.takenAt, addDays(toDate, 1)),
+  );
+  const isScheduledInRange = and(
+    // Naming the schedules lets SQLite use the occurrence index.
+    inArray(doseLogs.scheduleId, database.select({ id: schedules.id }).from(schedules)),
+    between(doseLogs.scheduledDate, fromDate, toDate),
+  );
+  const compoundsById = new Map(allCompounds.map((compound) => [compound.id, compound]));
+  return database
+    .select()
+    .from(doseLogs)
+    .where(or(isRecordedInRange, isScheduledInRange))
+    .all()
+    .sort((first, second) => (first.takenAt < second.takenAt ? -1 : 1))
+    .flatMap((doseLog) => {
+      const compound = compoundsById.get(doseLog.compoundId);
+      return compound ? { doseLog, compound } : [];
+    });
+}
+
+function listUnusedCompounds(database: Database): Compound[] {
+  const hasNoRowsIn = (table: typeof schedules | typeof doseLogs) =>
+    notExists(
+      database.select({ id: table.id }).from(table).where(eq(table.compoundId, compounds.id)),
+    );
+  return database
+    .select()
+    .from(compounds)
+    .where(and(eq(compounds.archived, false), hasNoRowsIn(schedules), hasNoRowsIn(doseLogs)))
+    .orderBy(compounds.createdAt)
+    .all();
+}
