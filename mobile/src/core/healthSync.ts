@@ -13,13 +13,8 @@ export interface Measurement {
   kg: number;
 }
 
-export interface MeasurementSet {
-  add(measurement: Measurement): void;
-  hasDuplicate(measurement: Measurement): boolean;
-}
-
-export function toMeasurement({ measuredAt, kg }: WeightEntry): Measurement {
-  return { measuredAt: new Date(measuredAt), kg };
+export function toMeasurement({ id, measuredAt, kg }: WeightEntry): Measurement & { id: string } {
+  return { id, measuredAt: new Date(measuredAt), kg };
 }
 
 export function isDuplicateMeasurement(first: Measurement, second: Measurement): boolean {
@@ -38,11 +33,17 @@ function getBucketIndex({ measuredAt }: Measurement): number {
   return Math.floor(measuredAt.getTime() / DUPLICATE_MILLISECONDS);
 }
 
-/** Buckets by minute, so that comparing two histories takes linear time. */
-export function createMeasurementSet(measurements: Measurement[]): MeasurementSet {
+/**
+ * Drops each candidate that duplicates one of `knownMeasurements` or a candidate that was kept.
+ * Measurements are bucketed by minute, so comparing two histories takes linear time.
+ */
+export function removeDuplicates<Candidate extends Measurement>(
+  candidates: Candidate[],
+  knownMeasurements: Measurement[],
+): Candidate[] {
   const buckets = new Map<number, Measurement[]>();
 
-  function add(measurement: Measurement): void {
+  function addToBucket(measurement: Measurement): void {
     const index = getBucketIndex(measurement);
     buckets.set(index, [...(buckets.get(index) ?? []), measurement]);
   }
@@ -54,20 +55,11 @@ export function createMeasurementSet(measurements: Measurement[]): MeasurementSe
     );
   }
 
-  measurements.forEach(add);
-  return { add, hasDuplicate };
-}
-
-/** Drops each candidate that duplicates one of `knownMeasurements` or an earlier candidate. */
-export function removeDuplicates<Candidate extends Measurement>(
-  candidates: Candidate[],
-  knownMeasurements: Measurement[],
-): Candidate[] {
-  const known = createMeasurementSet(knownMeasurements);
+  knownMeasurements.forEach(addToBucket);
   const uniqueCandidates: Candidate[] = [];
   for (const candidate of candidates) {
-    if (known.hasDuplicate(candidate)) continue;
-    known.add(candidate);
+    if (hasDuplicate(candidate)) continue;
+    addToBucket(candidate);
     uniqueCandidates.push(candidate);
   }
   return uniqueCandidates;

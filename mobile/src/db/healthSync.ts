@@ -14,8 +14,9 @@ export function listUnexportedEntries(database: Database): WeightEntry[] {
     .all();
 }
 
-export function recordExport(database: Database, entryId: string): void {
-  database.insert(healthExports).values({ id: entryId }).onConflictDoNothing().run();
+export function recordExports(database: Database, entryIds: string[]): void {
+  const rows = entryIds.map((id) => ({ id }));
+  insertRows(database, healthExports, rows);
 }
 
 /** The `sampleIds` that no earlier sync has handled. One JSON parameter holds any number of them. */

@@ -1,6 +1,5 @@
 import { addDays, toLocalDate, toRecordedDateTime } from '@/core/calendar';
 import {
-  createMeasurementSet,
   getReadStart,
   isImportableSample,
   removeDuplicates,
@@ -12,11 +11,9 @@ import {
   findNewSampleIds,
   listEntriesSince,
   listUnexportedEntries,
-  recordExport,
+  recordExports,
   recordImport,
 } from '@/db/healthSync';
-import { findRow } from '@/db/rows';
-import { weightEntries } from '@/db/schema';
 import { readSettings, updateSettings } from '@/db/settings';
 import type { HealthClient, HealthWeightSample } from '@/services/health/HealthClient';
 
@@ -68,37 +65,31 @@ function importSamples({ database, createId }: SyncContext, samples: HealthWeigh
   recordImport(database, [...newIds], entries);
 }
 
-/** Tries every entry, then rejects if any write failed. A failed entry stays unexported. */
-async function exportEntries(
-  context: SyncContext,
-  entryIds: string[],
-  samples: HealthWeightSample[],
-): Promise<void> {
+/**
+ * Tries every entry, then rejects if any write failed. A failed write may still have been stored;
+ * the retry then finds it among `samples` and does not repeat it.
+ */
+async function exportEntries(context: SyncContext, samples: HealthWeightSample[]): Promise<void> {
   const { database, health } = context;
-  const measurementsInHealth = createMeasurementSet(samples);
-  const errors: unknown[] = [];
+  const entries = listUnexportedEntries(database).map(toMeasurement);
+  const entriesToWrite = removeDuplicates(entries, samples);
+  const idsToWrite = new Set(entriesToWrite.map(({ id }) => id));
+  const duplicateIds = entries.map(({ id }) => id).filter((id) => !idsToWrite.has(id));
+  recordExports(database, duplicateIds);
 
-  for (const entryId of entryIds) {
+  const errors: unknown[] = [];
+  for (const { id, measuredAt, kg } of entriesToWrite) {
     if (!canContinue(context)) break;
-    const entry = findRow(database, weightEntries, entryId);
-    if (entry === null) continue;
-    const measurement = toMeasurement(entry);
     try {
-      if (!measurementsInHealth.hasDuplicate(measurement)) {
-        // Added first, because a write that reports a failure may still have been stored.
-        measurementsInHealth.add(measurement);
-        await health.saveWeight(measurement);
-      }
-      recordExport(database, entryId);
+      await health.saveWeight({ measuredAt, kg });
+      recordExports(database, [id]);
     } catch (error) {
       errors.push(error);
     }
   }
-
   if (errors.length > 0) {
-    throw new Error(`${errors.length} of ${entryIds.length} Health writes failed`, {
-      cause: errors[0],
-    });
+    const message = `${errors.length} of ${entriesToWrite.length} Health writes failed`;
+    throw new Error(message, { cause: errors[0] });
   }
 }
 
@@ -116,13 +107,11 @@ export async function syncWeights(
 
   const startedAt = toRecordedDateTime(new Date());
   const lastSync = readsAllSamples ? null : readSettings(database).lastHealthSync;
-  const unexportedEntries = listUnexportedEntries(database);
-  const samples = await health.listWeights(getReadStart(lastSync, unexportedEntries));
+  const samples = await health.listWeights(getReadStart(lastSync, listUnexportedEntries(database)));
   if (!canContinue(context)) return 'interrupted';
 
   importSamples(context, samples);
-  const entryIds = unexportedEntries.map((entry) => entry.id);
-  await exportEntries(context, entryIds, samples);
+  await exportEntries(context, samples);
   if (!canContinue(context)) return 'interrupted';
 
   updateSettings(database, { lastHealthSync: startedAt });
