@@ -10,6 +10,8 @@ export const INSIGHTS_DAY_COUNT = 90;
 export const INSIGHTS_TIMEOUT_MILLISECONDS = 30_000;
 /** Successful generations per install token and UTC day. */
 export const INSIGHTS_DAILY_LIMIT = 5;
+/** The most entries of each series in one request. The app sends the newest. */
+export const INSIGHTS_ENTRY_LIMITS = { doses: 3_000, weights: 1_000, labs: 500 } as const;
 
 const LISTED_LAB_UNITS: string[] = Object.values(LAB_MARKER_UNITS).flat();
 
@@ -54,14 +56,22 @@ const lab = z.strictObject({
     .nullable(),
 });
 
+/** Checks the length first, so that an oversized array is refused without reading its entries. */
+function defineSeries<Entry extends z.ZodTypeAny>(entry: Entry, maxLength: number) {
+  return z.array(z.unknown()).max(maxLength).pipe(z.array(entry));
+}
+
 /** The body of `POST /insights`. The app and the proxy both use this schema. */
 export const insightsRequestSchema = z.strictObject({
   installToken: z.string().regex(/^[\w-]{16,128}$/),
   language: z.enum(LANGUAGES),
-  doses: z.array(dose),
-  checkIns: z.array(checkIn),
-  weights: z.array(weight),
-  labs: z.array(lab),
+  doses: defineSeries(dose, INSIGHTS_ENTRY_LIMITS.doses),
+  checkIns: defineSeries(checkIn, INSIGHTS_DAY_COUNT).refine(
+    (checkIns) => new Set(checkIns.map((entry) => entry.dayOffset)).size === checkIns.length,
+    'Expected at most one check-in per dayOffset',
+  ),
+  weights: defineSeries(weight, INSIGHTS_ENTRY_LIMITS.weights),
+  labs: defineSeries(lab, INSIGHTS_ENTRY_LIMITS.labs),
 });
 
 export const insightsResponseSchema = z.object({
@@ -76,3 +86,7 @@ export const dailyLimitErrorSchema = z.object({ error: z.literal('dailyLimit') }
 export type InsightsRequest = z.infer<typeof insightsRequestSchema>;
 export type InsightsResponse = z.infer<typeof insightsResponseSchema>;
 export type InsightsSeries = Pick<InsightsRequest, 'doses' | 'checkIns' | 'weights' | 'labs'>;
+export type InsightsDose = InsightsSeries['doses'][number];
+export type InsightsCheckIn = InsightsSeries['checkIns'][number];
+export type InsightsWeight = InsightsSeries['weights'][number];
+export type InsightsLab = InsightsSeries['labs'][number];
