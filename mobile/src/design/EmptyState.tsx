@@ -1,0 +1,39 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from './Button';
+import { Illustration, type IllustrationName } from './Illustration';
+import { Column } from './Layout';
+import { Text } from './Text';
+import { spacing } from './tokens';
+
+interface EmptyStateProps {
+  illustration: IllustrationName;
+  title: string;
+  hint: string;
+  action?: { label: string; icon?: LucideIcon; onPress: () => void };
+}
+
+/** Works alone on a screen, where it centers itself, and inside a card. */
+export function EmptyState({ illustration, title, hint, action }: EmptyStateProps): ReactElement {
+  return (
+    <Column gap="lg" align="center" justify="center" style={styles.container}>
+      <Illustration name={illustration} />
+      <Column gap="xs" style={styles.texts}>
+        <Text variant="cardTitle" role="heading" align="center">
+          {title}
+        </Text>
+        <Text color="secondaryText" align="center">
+          {hint}
+        </Text>
+      </Column>
+      {action && <Button {...action} style={styles.action} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, paddingHorizontal: spacing.sm, paddingVertical: spacing.lg },
+  texts: { width: '100%', maxWidth: 310 },
+  action: { minWidth: 180, maxWidth: '100%' },
+});

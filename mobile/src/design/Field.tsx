@@ -1,0 +1,148 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Text } from './Text';
+import { createThemedStyles } from './theme';
+import { radius, spacing } from './tokens';
+import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
+
+export interface FieldProps {
+  label: string;
+  error?: string;
+  /** Shown below the field while there is no error. */
+  hint?: string;
+  /** A unit or a unit picker at the end of the value line. */
+  suffix?: ReactNode;
+}
+
+interface FieldBoxProps extends FieldProps {
+  isFocused?: boolean;
+  children: ReactNode;
+}
+
+/** The filled box, label and message that every kind of field shares. */
+export function FieldBox({ error, hint, ...box }: FieldBoxProps): ReactElement {
+  return (
+    <FieldWithMessage error={error} hint={hint}>
+      <FieldSurface {...box} error={error} />
+    </FieldWithMessage>
+  );
+}
+
+interface PickerFieldProps extends FieldProps {
+  valueText: string;
+  onPress: () => void;
+  disabled?: boolean;
+}
+
+/** A field that shows its value and opens a picker. */
+export function PickerField({
+  valueText,
+  onPress,
+  disabled,
+  hint,
+  ...box
+}: PickerFieldProps): ReactElement {
+  return (
+    <FieldWithMessage error={box.error} hint={hint}>
+      <Touchable
+        accessibilityLabel={`${box.label}, ${valueText}`}
+        disabled={disabled}
+        onPress={onPress}
+      >
+        <FieldSurface {...box}>
+          <Text variant="bodyStrong" style={layoutStyles.value}>
+            {valueText}
+          </Text>
+        </FieldSurface>
+      </Touchable>
+    </FieldWithMessage>
+  );
+}
+
+export function FieldError({ message }: { message: string }): ReactElement {
+  useAnnouncement(message);
+  return (
+    <Text variant="captionStrong" color="error" role="alert" style={layoutStyles.message}>
+      {message}
+    </Text>
+  );
+}
+
+const LARGE_FONT_SCALE = 1.3;
+
+/** Puts fields side by side in equal widths, and stacks them at large text sizes. */
+export function FieldRow({ children }: { children: ReactElement[] }): ReactElement {
+  const isStacked = useWindowDimensions().fontScale > LARGE_FONT_SCALE;
+  return (
+    <View style={[layoutStyles.fields, !isStacked && layoutStyles.fieldRow]}>
+      {children.map((field, index) => (
+        <View key={field.key ?? index} style={!isStacked && layoutStyles.value}>
+          {field}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function FieldWithMessage({
+  error,
+  hint,
+  children,
+}: Pick<FieldBoxProps, 'error' | 'hint' | 'children'>): ReactElement {
+  return (
+    <View style={layoutStyles.field}>
+      {children}
+      {error ? <FieldError message={error} /> : null}
+      {hint && !error ? (
+        <Text variant="caption" color="secondaryText" style={layoutStyles.message}>
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+function FieldSurface({ label, error, suffix, isFocused, children }: FieldBoxProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.box, isFocused && styles.focused, error ? styles.invalid : null]}>
+      <Text variant="caption" color="secondaryText" aria-hidden>
+        {label}
+      </Text>
+      <View style={layoutStyles.valueLine}>
+        {children}
+        {typeof suffix === 'string' ? (
+          <Text variant="captionStrong" color="secondaryText" style={layoutStyles.suffix}>
+            {suffix}
+          </Text>
+        ) : (
+          suffix
+        )}
+      </View>
+    </View>
+  );
+}
+
+const layoutStyles = StyleSheet.create({
+  field: { gap: spacing.xs },
+  fields: { gap: spacing.sm },
+  fieldRow: { flexDirection: 'row' },
+  valueLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  value: { flex: 1 },
+  suffix: { flexShrink: 0 },
+  message: { paddingHorizontal: spacing.xs },
+});
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  box: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: 7,
+    borderRadius: radius.field,
+    borderWidth: 1.5,
+    borderColor: colors.field,
+    backgroundColor: colors.field,
+  },
+  focused: { borderColor: colors.accent },
+  invalid: { borderColor: colors.error },
+}));
