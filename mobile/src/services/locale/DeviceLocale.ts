@@ -1,17 +1,6 @@
-import type { DecimalSeparator } from '@/core/decimalInput';
-import type { WeightUnit } from '@/core/model';
+import type { LocaleSettings } from '@/core/localeSettings';
 
-export interface LocaleSettings {
-  /** BCP 47 tags in the user's order of preference; never empty. */
-  languageTags: string[];
-  decimalSeparator: DecimalSeparator;
-  /** `null` when the device does not say; the language then decides. */
-  uses24HourClock: boolean | null;
-  /** 0 (Sunday) to 6. */
-  firstWeekday: number;
-  regionWeightUnit: WeightUnit;
-  timeZone: string | null;
-}
+export type { LocaleSettings };
 
 export interface DeviceLocale {
   readSettings(): LocaleSettings;

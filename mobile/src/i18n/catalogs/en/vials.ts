@@ -1,0 +1,1 @@
+export const vials = {} as const;
