@@ -33,15 +33,18 @@ module.exports = {
       displayName: 'logic',
       testMatch: ['**/*.test.ts'],
       testPathIgnorePatterns: [SERVICE_TESTS],
-      transformIgnorePatterns: ['/node_modules/(?!expo/virtual/)'],
+      transformIgnorePatterns: ['/node_modules/(?!expo/virtual/|make-plural/)'],
     },
     {
       ...sharedOptions,
       displayName: 'native',
       preset: 'jest-expo',
       resolver: 'react-native-worklets/jest/resolver.js',
+      setupFilesAfterEnv: ['<rootDir>/dev/testing/nativeSetup.ts'],
       testMatch: ['**/*.test.tsx', `${SERVICE_TESTS}**/*.test.ts`],
-      transformIgnorePatterns,
+      transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+        pattern.replace('(?!(', '(?!(make-plural|'),
+      ),
     },
   ],
 };

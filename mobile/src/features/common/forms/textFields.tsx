@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { Card } from '@/design/Card';
+import { TextField, type TextFieldProps } from '@/design/TextField';
+import { useI18n } from '@/i18n/useI18n';
+import { DecimalInput } from './DecimalInput';
+import { useField } from './useField';
+
+interface FormTextFieldProps extends Omit<TextFieldProps, 'value' | 'onChangeText' | 'error'> {
+  name: string;
+}
+
+export function FormTextField({ name, ...props }: FormTextFieldProps): ReactElement {
+  const { value, onChange, error, inputRef } = useField<string>(name);
+  return (
+    <TextField {...props} ref={inputRef} value={value} onChangeText={onChange} error={error} />
+  );
+}
+
+/** Holds the typed text; the form's schema parses it. Prefill it with `formatInput`. */
+export function FormDecimalField({ name, ...props }: FormTextFieldProps): ReactElement {
+  const { value, onChange, error, inputRef } = useField<string>(name);
+  return (
+    <DecimalInput {...props} ref={inputRef} value={value} onChangeText={onChange} error={error} />
+  );
+}
+
+export function FormNoteCard({ name = 'note' }: { name?: string }): ReactElement {
+  const { t } = useI18n();
+  return (
+    <Card>
+      <FormTextField
+        name={name}
+        label={t('common.note')}
+        placeholder={t('common.notePlaceholder')}
+        multiline
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,84 @@
+import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { LockedContext } from '@/design/LockedContext';
+import { Toast } from '@/design/Toast';
+import { useI18n } from '@/i18n/useI18n';
+import { logError } from './logError';
+
+export interface ToastRequest {
+  message: string;
+  isError?: boolean;
+  /** Adds the Undo button. */
+  onUndo?: () => void;
+  /** Called when the toast times out or is replaced, whether or not Undo was pressed. */
+  onClosed?: () => void;
+}
+
+interface ActiveToast extends ToastRequest {
+  sequenceNumber: number;
+}
+
+const BRIEF_DURATION_MS = 3_500;
+const EXTENDED_DURATION_MS = 7_000;
+
+const ToastContext = createContext<ActiveToast | null>(null);
+const ShowToastContext = createContext<((request: ToastRequest) => void) | null>(null);
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+  const [toast, setToast] = useState<ActiveToast | null>(null);
+
+  useEffect(() => {
+    if (!toast) return;
+    const duration = toast.onUndo || toast.isError ? EXTENDED_DURATION_MS : BRIEF_DURATION_MS;
+    const timer = setTimeout(() => setToast(null), duration);
+    return () => {
+      clearTimeout(timer);
+      toast.onClosed?.();
+    };
+  }, [toast]);
+
+  function showToast(request: ToastRequest): void {
+    setToast((previous) => ({ ...request, sequenceNumber: (previous?.sequenceNumber ?? 0) + 1 }));
+  }
+
+  return (
+    <ShowToastContext value={showToast}>
+      <ToastContext value={toast}>{children}</ToastContext>
+    </ShowToastContext>
+  );
+}
+
+export function ToastHost(): ReactElement | null {
+  const { t } = useI18n();
+  const toast = use(ToastContext);
+  if (use(LockedContext) || !toast) return null;
+  return (
+    <Toast
+      key={toast.sequenceNumber}
+      message={toast.message}
+      isError={toast.isError}
+      action={toast.onUndo && { label: t('common.undo'), onPress: toast.onUndo }}
+    />
+  );
+}
+
+/** One toast shows at a time; a new one replaces it. */
+export function useShowToast(): (request: ToastRequest) => void {
+  const showToast = use(ShowToastContext);
+  if (!showToast) throw new Error('useShowToast requires a ToastProvider');
+  return showToast;
+}
+
+/** Returns a rejection handler that logs the error and tells the user. */
+export function useReportFailure(): (error: unknown, message?: string) => void {
+  const { t } = useI18n();
+  const showToast = useShowToast();
+  return (error, message = t('common.errors.actionFailed')) => {
+    logError(error);
+    showToast({ message, isError: true });
+  };
+}
+
+/** True while a toast offers Undo. */
+export function useHasPendingUndo(): boolean {
+  return use(ToastContext)?.onUndo !== undefined;
+}

@@ -1,0 +1,3 @@
+export function ExportCacheCleanup(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EntitlementRefresh(): null {
+  return null;
+}

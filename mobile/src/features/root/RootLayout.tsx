@@ -1,0 +1,44 @@
+import { Redirect, Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+import { useTheme } from '@/design/theme';
+import { useReducedMotion } from '@/design/useReducedMotion';
+import { ToastHost } from '../common/toasts';
+import { useSettings } from '../common/useSettings';
+import { ExportCacheCleanup } from '../export/ExportCacheCleanup';
+import { HealthSync } from '../health/HealthSync';
+import { LockGate } from '../lock/LockGate';
+import { EntitlementRefresh } from '../pro/EntitlementRefresh';
+import { ReminderSync } from '../reminders/ReminderSync';
+
+export function RootLayout(): ReactElement {
+  const { colors } = useTheme();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <LockGate>
+      <StatusBar style="auto" />
+      <Stack
+        screenOptions={{
+          headerShown: false,
+          animation: isMotionReduced ? 'fade' : 'default',
+          contentStyle: { backgroundColor: colors.background },
+        }}
+        screenLayout={({ route, children }) => (
+          <FirstLaunchGuard routeName={route.name}>{children}</FirstLaunchGuard>
+        )}
+      />
+      <ToastHost />
+      <ReminderSync />
+      <EntitlementRefresh />
+      <HealthSync />
+      <ExportCacheCleanup />
+    </LockGate>
+  );
+}
+
+/** Until first launch is complete, every other route, deep links included, leads to it. */
+function FirstLaunchGuard({ routeName, children }: { routeName: string; children: ReactNode }) {
+  const { protocolType } = useSettings();
+  const isFirstLaunchRoute = routeName.startsWith('welcome') || routeName === 'restore';
+  return protocolType === null && !isFirstLaunchRoute ? <Redirect href="/welcome" /> : children;
+}
