@@ -64,8 +64,8 @@ export type BackupProblem =
     }
   | { kind: 'unsafeEntryName'; entryName: string }
   | { kind: 'limitExceeded'; limit: BackupLimit }
-  | { kind: 'invalidSection'; section: TableName | 'settings' | 'header' }
-  | { kind: 'invalidSetting'; field: string }
+  | { kind: 'invalidHeader'; field: string }
+  | { kind: 'missingTable'; tableName: TableName }
   | { kind: 'invalidRow'; tableName: TableName; rowNumber: number }
   | {
       kind: 'invalidField';

@@ -65,8 +65,17 @@ function insertRowsInBulk(database: Database, table: SQLiteTable, rows: UntypedR
     if (batch.length < BATCH_ROW_COUNT) {
       insertRows(database, table, batch);
     } else {
-      const values = batch.flatMap((row) => fields.map((field) => row[field]));
-      insertBatch.run(Object.fromEntries(values.entries()));
+      insertBatch.run(listPlaceholderValues(batch, fields));
     }
   }
+}
+
+/** Keyed by position in the statement. */
+function listPlaceholderValues(rows: UntypedRow[], fields: string[]): Record<number, unknown> {
+  const values: Record<number, unknown> = {};
+  let position = 0;
+  for (const row of rows) {
+    for (const field of fields) values[position++] = row[field];
+  }
+  return values;
 }

@@ -152,7 +152,7 @@ describe('the document', () => {
 
   test('without a table is refused, not restored as empty', async () => {
     const bytes = editDocument(backupBytes, ({ tables }) => delete tables.vials);
-    expect(await findBackupProblem(bytes)).toEqual({ kind: 'invalidSection', section: 'vials' });
+    expect(await findBackupProblem(bytes)).toEqual({ kind: 'missingTable', tableName: 'vials' });
   });
 
   test('with too many photos is refused', async () => {
@@ -165,7 +165,7 @@ describe('the document', () => {
   test('names an invalid setting', async () => {
     const bytes = editDocument(backupBytes, ({ settings }) => (settings.rotationDays = 15));
     expect(await findBackupProblem(bytes)).toEqual({
-      kind: 'invalidSetting',
+      kind: 'invalidHeader',
       field: 'rotationDays',
     });
   });

@@ -6,7 +6,6 @@ import {
   BackupError,
   backupSettingsSchema,
   type BackupDocument,
-  type BackupSettings,
 } from '@/core/backupFormat';
 import {
   countRows,
@@ -29,7 +28,7 @@ const identitySchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.u
 const envelopeSchema = z.object({
   version: z.literal(BACKUP_VERSION),
   createdAt: recordedDateTimeSchema,
-  settings: z.unknown(),
+  settings: backupSettingsSchema,
   tables: z.record(z.unknown()),
 });
 
@@ -43,36 +42,23 @@ export async function validateBackupDocument(
   if (typeof identity.version === 'number' && identity.version > BACKUP_VERSION) {
     throw new BackupError({ kind: 'newerVersion' });
   }
-  const envelope = envelopeSchema.safeParse(json).data;
-  if (!envelope) throw new BackupError({ kind: 'invalidSection', section: 'header' });
-
+  const envelope = parseEnvelope(json);
   const uncheckedTables = parseTableArrays(envelope.tables);
   assertWithinLimit('photoCount', uncheckedTables.progressPhotos.length);
-  return {
-    format: identity.format,
-    version: envelope.version,
-    createdAt: envelope.createdAt,
-    settings: parseSettings(envelope.settings),
-    tables: await parseTables(uncheckedTables, reportProgress),
-  };
+  return { ...identity, ...envelope, tables: await parseTables(uncheckedTables, reportProgress) };
 }
 
-function parseSettings(value: unknown): BackupSettings {
-  const result = backupSettingsSchema.safeParse(value);
+function parseEnvelope(json: unknown): z.infer<typeof envelopeSchema> {
+  const result = envelopeSchema.safeParse(json);
   if (result.success) return result.data;
-  const field = result.error.issues[0]?.path[0];
-  throw new BackupError(
-    typeof field === 'string'
-      ? { kind: 'invalidSetting', field }
-      : { kind: 'invalidSection', section: 'settings' },
-  );
+  throw new BackupError({ kind: 'invalidHeader', field: String(result.error.issues[0]?.path.at(-1)) });
 }
 
 function parseTableArrays(values: Record<string, unknown>): UncheckedTables {
   const tables: UncheckedTables = createEmptyTables();
   for (const tableName of TABLE_NAMES) {
     const rows = values[tableName];
-    if (!Array.isArray(rows)) throw new BackupError({ kind: 'invalidSection', section: tableName });
+    if (!Array.isArray(rows)) throw new BackupError({ kind: 'missingTable', tableName });
     tables[tableName] = rows;
   }
   return tables;
