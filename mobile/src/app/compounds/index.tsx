@@ -1,0 +1,1 @@
+export { CompoundsScreen as default } from '@/features/compounds/CompoundsScreen';

@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
+import type { ReactElement } from 'react';
+import { IconTile } from '@/design/IconTile';
+import { ItemRow } from '@/design/ItemRow';
+import { useI18n } from '@/i18n/useI18n';
+import { useToday } from '../common/clock';
+import { CompoundIcon } from '../common/CompoundIcon';
+import { formatSchedules } from '../schedules/scheduleSummary';
+import type { CompoundWithSchedules } from './useCompounds';
+
+/** Opens the compound's screen. */
+export function CompoundRow({ compound }: { compound: CompoundWithSchedules }): ReactElement {
+  const i18n = useI18n();
+  const today = useToday();
+  const { id, name, category, archived, schedules } = compound;
+  return (
+    <ItemRow
+      title={name}
+      subtitle={
+        archived ? i18n.t(`common.categories.${category}`) : formatSchedules(i18n, schedules, today)
+      }
+      leading={
+        archived ? (
+          <IconTile icon={Archive} color="secondaryText" />
+        ) : (
+          <CompoundIcon compound={compound} />
+        )
+      }
+      onPress={() => router.push({ pathname: '/compounds/[id]', params: { id } })}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { IconButton } from '@/design/Button';
+import { CardList } from '@/design/Card';
+import { EmptyState } from '@/design/EmptyState';
+import { GroupHeading } from '@/design/Heading';
+import { useI18n } from '@/i18n/useI18n';
+import { QueryContent } from '../common/QueryContent';
+import { StackScreen } from '../common/StackScreen';
+import { CompoundRow } from './CompoundRow';
+import { useCompounds, type CompoundWithSchedules } from './useCompounds';
+
+function openNewCompound(): void {
+  router.push('/compounds/new');
+}
+
+export function CompoundsScreen(): ReactElement {
+  const { t } = useI18n();
+  const query = useCompounds();
+  const addButton = (
+    <IconButton
+      icon={Plus}
+      accessibilityLabel={t('compounds.list.add')}
+      onPress={openNewCompound}
+    />
+  );
+  const hasCompoundInUse = query.data?.some((compound) => !compound.archived);
+
+  return (
+    <StackScreen title={t('compounds.list.title')} headerAction={hasCompoundInUse && addButton}>
+      <QueryContent query={query}>
+        {(compounds) => {
+          const archivedCompounds = compounds.filter((compound) => compound.archived);
+          return (
+            <>
+              {hasCompoundInUse ? (
+                <CompoundList compounds={compounds.filter((compound) => !compound.archived)} />
+              ) : (
+                <EmptyState
+                  illustration="vials"
+                  title={t('compounds.list.emptyTitle')}
+                  hint={t('compounds.list.emptyHint')}
+                  action={{ label: t('compounds.list.add'), icon: Plus, onPress: openNewCompound }}
+                />
+              )}
+              {archivedCompounds.length > 0 && (
+                <>
+                  <GroupHeading title={t('compounds.list.archived')} />
+                  <CompoundList compounds={archivedCompounds} />
+                </>
+              )}
+            </>
+          );
+        }}
+      </QueryContent>
+    </StackScreen>
+  );
+}
+
+function CompoundList({ compounds }: { compounds: CompoundWithSchedules[] }): ReactElement {
+  return (
+    <CardList>
+      {compounds.map((compound) => (
+        <CompoundRow key={compound.id} compound={compound} />
+      ))}
+    </CardList>
+  );
+}
