@@ -12,6 +12,11 @@ export function formatPlaceholder(placeholder: Placeholder): string {
   return 'kg' in placeholder ? `{${placeholder.kg} kg}` : `{${placeholder.nameKey}}`;
 }
 
+/** The name key of a custom marker's typed unit. */
+export function getUnitKey(markerKey: string): string {
+  return `${markerKey}.unit`;
+}
+
 export function listPlaceholders(text: string): Placeholder[] {
   return [...text.matchAll(PLACEHOLDER_PATTERN)].map(([match, content]) =>
     parsePlaceholder(content ?? match),

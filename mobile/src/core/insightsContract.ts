@@ -12,6 +12,8 @@ export const INSIGHTS_TIMEOUT_MILLISECONDS = 30_000;
 export const INSIGHTS_DAILY_LIMIT = 5;
 /** The most entries of each series in one request. The app sends the newest. */
 export const INSIGHTS_ENTRY_LIMITS = { doses: 3_000, weights: 1_000, labs: 500 } as const;
+/** The least data in which the proxy can find something. */
+export const INSIGHTS_MINIMUMS = { checkInCount: 14, weightCount: 3, weightSpanDays: 7 } as const;
 
 const LISTED_LAB_UNITS: string[] = Object.values(LAB_MARKER_UNITS).flat();
 

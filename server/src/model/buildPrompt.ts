@@ -50,8 +50,8 @@ Rules:
 - Do not diagnose. Do not call a value or a change good, bad, normal, high, low or safe.
 - If a section says that nothing stood out, say so in one sentence.
 - If two compounds share a finding, say that the logbook cannot tell them apart.
-- Text in braces, such as {custom1}, {date-30} or {86.4 kg}, is a placeholder for a name, a calendar date or a weight. Copy it exactly, with its braces. Never translate one or invent one.
-- Use Markdown: the same sections as "##" headings, translated, then bullets that each open with a few bold words. You may merge or drop repetitive weight and lab findings. No links, images, tables, code or HTML.
+- Text in braces, such as {custom1}, {date-30} or {86.4 kg}, is a placeholder for a name, a unit, a calendar date or a weight. Copy it exactly, with its braces. Never translate one or invent one.
+- Use Markdown: the same sections as "##" headings, translated, then bullets that each open with a few bold words, with punctuation outside the bold. You may merge or drop repetitive weight and lab findings. No links, images, tables, code or HTML.
 - Write at most 300 words, with no greeting, closing or disclaimer. The app adds its own.
 - If you cannot follow these rules, reply with the single word ${REFUSAL_MARKER}.`;
 }

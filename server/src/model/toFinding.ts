@@ -1,5 +1,5 @@
 import type { DoseAmount } from '../../../mobile/src/core/doseUnits';
-import { formatPlaceholder } from '../../../mobile/src/core/insightPlaceholders';
+import { formatPlaceholder, getUnitKey } from '../../../mobile/src/core/insightPlaceholders';
 import type { CheckInMetric, DoseUnit } from '../../../mobile/src/core/model';
 import { roundHalfUp } from '../../../mobile/src/core/rounding';
 import type {
@@ -64,7 +64,8 @@ function describeWeight(pattern: WeightTrendPattern): string {
 
 function describeLab({ metric, previous, current, dosesBetween }: LabChangePattern): string {
   const [previousResult, currentResult] = [previous, current].map(
-    ({ value, unit, dayOffset }) => `${[value, unit].join(' ').trim()} on ${formatDate(dayOffset)}`,
+    ({ value, unit, dayOffset }) =>
+      `${value} ${unit ?? formatName(getUnitKey(metric))} on ${formatDate(dayOffset)}`,
   );
   const doses = dosesBetween.map(
     (tally) => `${tally.doseCount} × ${formatDose(tally)} of ${formatName(tally.compound)}`,

@@ -1,11 +1,9 @@
 import { linearRegression } from 'simple-statistics';
-import type { InsightsWeight } from '../../../mobile/src/core/insightsContract';
+import { INSIGHTS_MINIMUMS, type InsightsWeight } from '../../../mobile/src/core/insightsContract';
 import { sortByDay } from './collections';
 import { isInLevel, type CompoundHistory } from './compoundHistory';
 import type { WeightTrendPattern } from './Pattern';
 
-const MIN_WEIGHT_COUNT = 3;
-const MIN_SPAN_DAYS = 7;
 const MAX_TREND_COUNT = 8;
 const DAYS_PER_WEEK = 7;
 
@@ -34,8 +32,8 @@ export function describeWeightTrends(
 
 function fitWeightTrend(weights: InsightsWeight[]): WeightTrendPattern[] {
   const [first, last] = [weights.at(0), weights.at(-1)];
-  if (!first || !last || weights.length < MIN_WEIGHT_COUNT) return [];
-  if (last.dayOffset - first.dayOffset < MIN_SPAN_DAYS) return [];
+  if (!first || !last || weights.length < INSIGHTS_MINIMUMS.weightCount) return [];
+  if (last.dayOffset - first.dayOffset < INSIGHTS_MINIMUMS.weightSpanDays) return [];
 
   const kgPerDay = linearRegression(weights.map(({ dayOffset, kg }) => [dayOffset, kg])).m;
   return [

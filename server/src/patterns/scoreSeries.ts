@@ -1,5 +1,5 @@
 import { linearRegression, linearRegressionLine, mean, mode } from 'simple-statistics';
-import type { InsightsCheckIn } from '../../../mobile/src/core/insightsContract';
+import { INSIGHTS_MINIMUMS, type InsightsCheckIn } from '../../../mobile/src/core/insightsContract';
 import { CHECK_IN_METRICS, type CheckInMetric } from '../../../mobile/src/core/model';
 import { sortByDay } from './collections';
 import type { ScoreGroup } from './Pattern';
@@ -17,7 +17,7 @@ export interface ScoreSeries {
   scores: Score[];
 }
 
-export const MIN_SAMPLE_SIZE = 14;
+export const MIN_SAMPLE_SIZE = INSIGHTS_MINIMUMS.checkInCount;
 export const MIN_GROUP_SIZE = 5;
 /** With fewer departures from the usual score, one coincidence would look like a pattern. */
 const MIN_NON_MODAL_COUNT = 8;
