@@ -1,0 +1,38 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import type { ReactElement } from 'react';
+import { Notice } from '@/design/Notice';
+import { useI18n } from '@/i18n/useI18n';
+import { useNotifyLogbookChanged } from '../common/logbookChanges';
+import { useReportFailure } from '../common/toasts';
+import { useServices } from '../common/useServices';
+import { useReminderPermission, useRequestReminderPermission } from './useReminderPermission';
+import { useHasReminderSyncFailed } from './useReminderSync';
+
+/** Says why reminders will not arrive, with the action that fixes it. Otherwise renders nothing. */
+export function ReminderBanner(): ReactElement | null {
+  const { t } = useI18n();
+  const { openSystemSettings } = useServices();
+  const { data: permission = 'granted' } = useReminderPermission();
+  const hasSyncFailed = useHasReminderSyncFailed();
+  const requestPermission = useRequestReminderPermission();
+  const notifyLogbookChanged = useNotifyLogbookChanged();
+  const reportFailure = useReportFailure();
+  if (permission === 'granted' && !hasSyncFailed) return null;
+
+  const cause = permission === 'granted' ? 'failed' : permission;
+  const actions = {
+    denied: () => openSystemSettings().catch(reportFailure),
+    undetermined: requestPermission,
+    // Every logbook change applies the plan again.
+    failed: notifyLogbookChanged,
+  };
+  return (
+    <Notice
+      tone="warning"
+      icon={BellOff}
+      title={t(`reminders.banner.${cause}.title`)}
+      message={t(`reminders.banner.${cause}.message`)}
+      action={{ label: t(`reminders.banner.${cause}.action`), onPress: actions[cause] }}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import type { Href } from 'expo-router';
+import type { ScheduledDose } from '@/core/dueDoses';
+import type { TodayDose } from '@/db/todayOverview';
+
+/** Log Dose, linked to the occurrence of `dose` and with its suggested zone selected. */
+export function getLogDoseHref({
+  compound,
+  schedule,
+  date,
+  suggestedZone,
+}: ScheduledDose & Partial<TodayDose>): Href {
+  const link = { compoundId: compound.id, scheduleId: schedule.id, scheduledDate: date };
+  return {
+    pathname: '/doses/new',
+    params: suggestedZone ? { ...link, siteZone: suggestedZone } : link,
+  };
+}
