@@ -1,25 +1,22 @@
+import { Platform } from 'react-native';
 import { migrateDatabase } from '@/db/migrateDatabase';
 import { readSettings } from '@/db/settings';
-import { createBrowserServices, type BrowserServices } from './browser/createBrowserServices';
+import type { DevServices } from './DevServices';
 import { launchOptions } from './launchOptions';
 import { loadScenario, parseScenario, setProAccess } from './scenarios';
 
-declare global {
-  interface Window {
-    /** Lets a browser test command the fakes. */
-    cadraServices: BrowserServices;
-    /** Set by a browser test's init script, to command the fakes before the first screen. */
-    configureCadraServices?(services: BrowserServices): void;
+/** Imports each platform's services on demand, because neither set loads on the other platform. */
+export async function createDevServices(): Promise<DevServices> {
+  if (Platform.OS !== 'web') {
+    const { createPhoneServices } = await import('./phone/createPhoneServices');
+    const services = await createPhoneServices();
+    await restoreEntitlement(services);
+    return services;
   }
-}
 
-export async function createDevServices(): Promise<BrowserServices> {
+  const { createBrowserServices } = await import('./browser/createBrowserServices');
   const services = await createBrowserServices();
-  await migrateDatabase(services.database);
-
-  // The fake store forgets its purchases on a restart, so it starts from the cached entitlement.
-  const { isPro, proExpiresAt } = readSettings(services.database);
-  services.billing.entitlement = { active: isPro, expiresAt: proExpiresAt };
+  await restoreEntitlement(services);
 
   const { scenario, hasPro } = launchOptions;
   if (scenario !== null) {
@@ -31,4 +28,11 @@ export async function createDevServices(): Promise<BrowserServices> {
   window.cadraServices = services;
   window.configureCadraServices?.(services);
   return services;
+}
+
+/** The fake store forgets its purchases on a restart, so it starts from the cached entitlement. */
+async function restoreEntitlement({ database, billing }: DevServices): Promise<void> {
+  await migrateDatabase(database);
+  const { isPro, proExpiresAt } = readSettings(database);
+  billing.entitlement = { active: isPro, expiresAt: proExpiresAt };
 }

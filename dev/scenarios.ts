@@ -1,7 +1,6 @@
 import { toRecordedDateTime } from '@/core/calendar';
 import { updateSettings } from '@/db/settings';
-import type { Services } from '@/services/Services';
-import type { FakeBilling } from './fakes/createFakeBilling';
+import type { DevServices } from './DevServices';
 import { loadSampleData, SAMPLE_SCENARIOS, type SampleScenario } from './sampleData/loadSampleData';
 
 export function parseScenario(name: string): SampleScenario {
@@ -10,16 +9,13 @@ export function parseScenario(name: string): SampleScenario {
   return scenario;
 }
 
-export function loadScenario({ database, photos }: Services, scenario: SampleScenario): void {
+export function loadScenario({ database, photos }: DevServices, scenario: SampleScenario): void {
   photos.listFileNames().forEach((fileName) => photos.deleteFile(fileName));
   loadSampleData(database, scenario, new Date());
 }
 
 /** Sets the entitlement in both the fake store and the cached flag. */
-export function setProAccess(
-  { database, billing }: Services & { billing: FakeBilling },
-  hasPro: boolean,
-): void {
+export function setProAccess({ database, billing }: DevServices, hasPro: boolean): void {
   if (hasPro) billing.grantEntitlement();
   else billing.entitlement = { active: false, expiresAt: null };
   const { expiresAt } = billing.entitlement;

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { reloadAppAsync } from 'expo';
+import type { DevServices } from '../DevServices';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
 import { createBrowserFileExchange } from './createBrowserFileExchange';
@@ -7,13 +8,21 @@ import { createBrowserNotifications } from './createBrowserNotifications';
 import { createBrowserPhotoStore } from './createBrowserPhotoStore';
 import { openBrowserDatabase } from './openBrowserDatabase';
 import { readBrowserLocale } from './readBrowserLocale';
-import type { Services } from '@/services/Services';
 
-export type BrowserServices = Omit<FakeServices, 'flags' | 'deviceLocale'> & Services;
+export type BrowserServices = DevServices & Omit<FakeServices, 'flags' | 'deviceLocale'>;
+
+declare global {
+  interface Window {
+    /** Lets a browser test command the fakes. */
+    cadraServices: BrowserServices;
+    /** Set by a browser test's init script, to command the fakes before the first screen. */
+    configureCadraServices?(services: BrowserServices): void;
+  }
+}
 
 export async function createBrowserServices(): Promise<BrowserServices> {
   const [database, photos] = await Promise.all([openBrowserDatabase(), createBrowserPhotoStore()]);
-  const fakes = createFakeServices(database);
+  const fakes = { ...createFakeServices(database), notifications: createBrowserNotifications() };
 
   const updateConnectivity = (): void => fakes.connectivity.setOnline(navigator.onLine);
   updateConnectivity();
@@ -22,10 +31,10 @@ export async function createBrowserServices(): Promise<BrowserServices> {
 
   return {
     ...fakes,
+    browserFakes: fakes,
     createId: () => crypto.randomUUID(),
     flags: AsyncStorage,
     deviceLocale: { readSettings: readBrowserLocale, restartRuntime: reloadAppAsync },
-    notifications: createBrowserNotifications(),
     photos,
     fileExchange: createBrowserFileExchange(),
     DateTimeInput: BrowserDateTimeInput,
