@@ -73,7 +73,7 @@ function useBlockedInput(): void {
   useEffect(() => {
     Keyboard.dismiss();
     // A deep link can open a form that focuses its first field.
-    const subscription = Keyboard.addListener('keyboardDidShow', Keyboard.dismiss);
+    const subscription = Keyboard.addListener('keyboardDidShow', () => Keyboard.dismiss());
     return () => subscription.remove();
   }, []);
 
