@@ -79,7 +79,7 @@ export function readTodayOverview(database: Database, now: Date): TodayOverview 
   };
 }
 
-function findPreviousStep(database: Database, dose: ScheduledDose): DoseAmount | null {
+export function findPreviousStep(database: Database, dose: ScheduledDose): DoseAmount | null {
   const lastTaken = findLastTakenAmount(database, dose);
   if (lastTaken === null) return null;
   const ratio = calculateDoseRatio({ amount: dose.amount, unit: dose.compound.unit }, lastTaken);
