@@ -1,9 +1,12 @@
-import { convertDoseAmount } from './doseUnits';
+import { convertDoseAmount, type DoseAmount } from './doseUnits';
 import type { DoseUnit } from './model';
 import { removeFloatError } from './rounding';
+import { getVialContent, type VialSize } from './vialRemainder';
 
 /** A U-100 syringe holds 1 mL, marked as 100 units. */
 export const SYRINGE_UNITS_PER_ML = 100;
+/** Results are rounded for display only. */
+export const RECONSTITUTION_FRACTION_DIGITS = 2;
 
 /** `null` stands for an empty field. */
 export interface ReconstitutionInput {
@@ -45,6 +48,17 @@ export function calculateReconstitution({
   if (contentPerDose === null) return null;
   const volumeMl = contentPerDose / concentration;
   return { concentration, volumeMl, syringeUnits: volumeMl * SYRINGE_UNITS_PER_ML };
+}
+
+export function calculateVialDraw(vial: VialSize, dose: DoseAmount): Reconstitution | null {
+  const content = getVialContent(vial);
+  return calculateReconstitution({
+    contentAmount: content.amount,
+    contentUnit: content.unit,
+    diluentMl: vial.diluentMl,
+    doseAmount: dose.amount,
+    doseUnit: dose.unit,
+  });
 }
 
 /** What the dose's volume does not fit in. The vial takes precedence over the syringe. */

@@ -59,7 +59,12 @@ export function isVialEmpty(remainder: VialRemainder): boolean {
   return remainder.type === 'known' && remainder.amount <= 0;
 }
 
-export function isVialOverdrawn(remainder: VialRemainder): boolean {
+export function isEmptiedByDose({ vial, doseTotals }: VialUsage, dose: DoseAmount): boolean {
+  return isVialEmpty(calculateVialRemainder(vial, [...doseTotals, dose]));
+}
+
+export function isExceededByDose({ vial, doseTotals }: VialUsage, dose: DoseAmount): boolean {
+  const remainder = calculateVialRemainder(vial, [...doseTotals, dose]);
   return remainder.type === 'known' && remainder.amount < 0;
 }
 
@@ -74,10 +79,9 @@ export function findDefaultVial(
   const openVials = vialUsages
     .filter(({ vial }) => !vial.finished && vial.openedOn <= date)
     .sort((first, second) => second.vial.openedOn.localeCompare(first.vial.openedOn));
-  const holdsPreviousDose = ({ vial, doseTotals }: VialUsage) =>
-    previousDose === null ||
-    !isVialOverdrawn(calculateVialRemainder(vial, [...doseTotals, previousDose]));
-  const usableVials = openVials.filter(holdsPreviousDose);
+  const usableVials = openVials.filter(
+    (usage) => previousDose === null || !isExceededByDose(usage, previousDose),
+  );
   const previousVial = usableVials.find(({ vial }) => vial.id === previousDose?.vialId);
   return (previousVial ?? usableVials[0] ?? openVials[0])?.vial ?? null;
 }

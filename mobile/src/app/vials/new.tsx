@@ -1,0 +1,1 @@
+export { NewVialScreen as default } from '@/features/vials/vialScreens';

@@ -1,0 +1,81 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import type { Compound } from '@/core/model';
+import { readCompoundVials } from '@/db/vialOverview';
+import { TextButton } from '@/design/Button';
+import { Card, CardList } from '@/design/Card';
+import { SectionHeading } from '@/design/Heading';
+import { Illustration } from '@/design/Illustration';
+import { ItemRow } from '@/design/ItemRow';
+import { Row } from '@/design/Layout';
+import { Text } from '@/design/Text';
+import { useToday } from '@/features/common/clock';
+import { useLogbookQuery } from '@/features/common/logbookQueries';
+import { QueryContent } from '@/features/common/QueryContent';
+import { useI18n } from '@/i18n/useI18n';
+import { FinishedVialRow, OpenVialRow } from './vialRows';
+
+const INITIAL_FINISHED_COUNT = 2;
+const FINISHED_PAGE_SIZE = 10;
+
+/** The vial section of a compound's screen: a heading and a card. */
+export function CompoundVials({ compound }: { compound: Compound }): ReactElement {
+  const { t } = useI18n();
+  const today = useToday();
+  const [finishedLimit, setFinishedLimit] = useState(INITIAL_FINISHED_COUNT);
+  const compoundId = compound.id;
+  const query = useLogbookQuery(['compoundVials', compoundId, today, finishedLimit], (database) =>
+    readCompoundVials(database, { compoundId, today, finishedLimit }),
+  );
+
+  return (
+    <>
+      <SectionHeading title={t('vials.list.title')}>
+        {!compound.archived && (
+          <TextButton
+            icon={Plus}
+            label={t('vials.list.add')}
+            onPress={() => router.push({ pathname: '/vials/new', params: { compoundId } })}
+          />
+        )}
+      </SectionHeading>
+      <QueryContent query={query}>
+        {({ openVials, finishedVials, hasOlderVials, schedules }) =>
+          openVials.length + finishedVials.length === 0 ? (
+            <Card>
+              <Row>
+                <Illustration name="vials" width={88} />
+                <Text variant="caption" color="secondaryText">
+                  {t('vials.list.emptyHint')}
+                </Text>
+              </Row>
+            </Card>
+          ) : (
+            <CardList>
+              {openVials.map((usage) => (
+                <OpenVialRow
+                  key={usage.vial.id}
+                  usage={usage}
+                  category={compound.category}
+                  schedules={schedules}
+                />
+              ))}
+              {finishedVials.map((vial) => (
+                <FinishedVialRow key={vial.id} vial={vial} />
+              ))}
+              {hasOlderVials && (
+                <ItemRow
+                  title={t('vials.list.showOlder')}
+                  titleColor="accent"
+                  trailing={null}
+                  onPress={() => setFinishedLimit(finishedLimit + FINISHED_PAGE_SIZE)}
+                />
+              )}
+            </CardList>
+          )
+        }
+      </QueryContent>
+    </>
+  );
+}
