@@ -1,9 +1,15 @@
-import { and, desc, eq, gte, lt, ne, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, lte, ne, type SQL } from 'drizzle-orm';
 import { toRecordedDateTime, type LocalDate } from '@/core/calendar';
 import type { Compound, DoseLog } from '@/core/model';
 import type { Database, UndoWrite } from './database';
 import { deleteRow, findRow, saveRow } from './rows';
 import { doseLogs } from './schema';
+
+/** Identifies the occurrence that a log clears. */
+export interface OccurrenceLink {
+  scheduleId: string;
+  scheduledDate: LocalDate;
+}
 
 export interface OccurrenceSkip {
   /** The id of the new log. */
@@ -30,13 +36,21 @@ export function findDoseLog(database: Database, id: string): DoseLog | null {
   return findRow(database, doseLogs, id);
 }
 
+export function findOccurrenceLog(database: Database, link: OccurrenceLink): DoseLog | null {
+  const condition = and(
+    eq(doseLogs.scheduleId, link.scheduleId),
+    eq(doseLogs.scheduledDate, link.scheduledDate),
+  );
+  return listNewestLogs(database, condition, 1)[0] ?? null;
+}
+
 /** The latest taken dose of `compoundId`, or of any compound when it is omitted. */
 export function findLatestDose(database: Database, compoundId?: string): DoseLog | null {
   const isOfCompound = compoundId === undefined ? undefined : eq(doseLogs.compoundId, compoundId);
   return listNewestLogs(database, and(isTaken, isOfCompound), 1)[0] ?? null;
 }
 
-/** The last taken dose of the same compound before `dose`. */
+/** The last other taken dose of the same compound, up to the time of `dose`. */
 export function findPreviousDose(
   database: Database,
   dose: Pick<DoseLog, 'id' | 'compoundId' | 'takenAt'>,
@@ -44,7 +58,7 @@ export function findPreviousDose(
   const condition = and(
     isTaken,
     eq(doseLogs.compoundId, dose.compoundId),
-    lt(doseLogs.takenAt, dose.takenAt),
+    lte(doseLogs.takenAt, dose.takenAt),
     ne(doseLogs.id, dose.id),
   );
   return listNewestLogs(database, condition, 1)[0] ?? null;

@@ -1,0 +1,1 @@
+export { EditDoseScreen as default } from '@/features/doses/EditDoseScreen';

@@ -1,0 +1,1 @@
+export { NewDoseScreen as default } from '@/features/doses/NewDoseScreen';

@@ -1,0 +1,55 @@
+import type { DoseAmount } from '@/core/doseUnits';
+import { getDoseKey, type ScheduledDose } from '@/core/dueDoses';
+import type { DoseLog } from '@/core/model';
+import type { VialUsage } from '@/core/vialRemainder';
+import type { Database } from './database';
+import { findDoseLog, findPreviousDose, type OccurrenceLink } from './doseLogs';
+import { findScheduledDose, readOccurrenceChoices } from './dueDoses';
+import { listAdjacentSiteDoses } from './siteUsage';
+import { findPreviousStep } from './todayOverview';
+import { findVial, listOpenVials, listVialUsages } from './vials';
+
+export interface DoseContextQuery extends Pick<DoseLog, 'id' | 'compoundId' | 'takenAt'> {
+  link: OccurrenceLink | null;
+}
+
+/** What Log Dose shows around a dose. Nothing in it counts the dose itself. */
+export interface DoseContext {
+  siteDoses: DoseLog[];
+  previousDose: DoseLog | null;
+  linkedDose: ScheduledDose | null;
+  /** The last taken amount of the linked schedule, when `linkedDose` is a new step. */
+  previousStep: DoseAmount | null;
+  /** The open occurrences and the linked one, latest first. */
+  linkableDoses: ScheduledDose[];
+  /** The compound's open vials, and the stored log's vial if that is finished. */
+  vialUsages: VialUsage[];
+}
+
+export function readDoseContext(database: Database, dose: DoseContextQuery): DoseContext {
+  const { id, compoundId, takenAt, link } = dose;
+  const linkedDose = link && findScheduledDose(database, link);
+  const { openDoses } = readOccurrenceChoices(database, {
+    compoundId,
+    takenAt: new Date(takenAt),
+    editedLogId: id,
+  });
+  const isLinkListed = !linkedDose || openDoses.map(getDoseKey).includes(getDoseKey(linkedDose));
+  const linkableDoses = isLinkListed ? openDoses : [...openDoses, linkedDose];
+
+  const storedVialId = findDoseLog(database, id)?.vialId;
+  const storedVial = storedVialId ? findVial(database, storedVialId) : null;
+  const vials = listOpenVials(database, compoundId);
+  if (storedVial?.finished && storedVial.compoundId === compoundId) vials.push(storedVial);
+
+  return {
+    siteDoses: listAdjacentSiteDoses(database, dose),
+    previousDose: findPreviousDose(database, dose),
+    linkedDose,
+    previousStep: linkedDose && findPreviousStep(database, linkedDose),
+    linkableDoses: linkableDoses.sort(
+      (first, second) => second.dueAt.getTime() - first.dueAt.getTime(),
+    ),
+    vialUsages: listVialUsages(database, vials, id),
+  };
+}

@@ -1,0 +1,92 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import type { Compound, Vial } from '@/core/model';
+import { calculateVialDraw, RECONSTITUTION_FRACTION_DIGITS } from '@/core/reconstitution';
+import type { VialUsage } from '@/core/vialRemainder';
+import { CardList } from '@/design/Card';
+import { ItemRow } from '@/design/ItemRow';
+import { useToday } from '@/features/common/clock';
+import { useField } from '@/features/common/forms/useField';
+import { OptionSheet } from '@/features/common/OptionSheet';
+import { VialIcon } from '@/features/vials/VialIcon';
+import { describeVialUsage, formatVialSize } from '@/features/vials/vialText';
+import { useI18n } from '@/i18n/useI18n';
+import { useEnteredDose, useSelectedVial } from './doseForm';
+
+const NO_VIAL_KEY = 'none';
+
+interface DoseVialCardProps {
+  compound: Compound;
+  vialUsages: VialUsage[];
+}
+
+export function DoseVialCard({ compound, vialUsages }: DoseVialCardProps): ReactElement | null {
+  const { t } = useI18n();
+  const canAddVial = compound.rotationZones.length > 0 && !compound.archived;
+  if (vialUsages.length === 0 && !canAddVial) return null;
+  return (
+    <CardList>
+      {vialUsages.length > 0 ? (
+        <VialPickerRow compound={compound} vialUsages={vialUsages} />
+      ) : (
+        <ItemRow
+          title={t('doses.vial.add')}
+          subtitle={t('doses.vial.addHint')}
+          leading={<VialIcon color={compound.category} />}
+          onPress={() =>
+            router.push({ pathname: '/vials/new', params: { compoundId: compound.id } })
+          }
+        />
+      )}
+    </CardList>
+  );
+}
+
+function VialPickerRow({ compound, vialUsages }: DoseVialCardProps): ReactElement {
+  const i18n = useI18n();
+  const { t } = i18n;
+  const today = useToday();
+  const { value: vialId, onChange } = useField<string | null>('vialId');
+  const vial = useSelectedVial(vialUsages)?.vial;
+  const drawText = useDrawText(vial);
+  const [isOpen, setIsOpen] = useState(false);
+  const vialOptions = vialUsages.map((usage) => ({
+    value: usage.vial.id,
+    label: formatVialSize(i18n, usage.vial),
+    subtitle: t('doses.vial.option', describeVialUsage(i18n, usage, today)),
+  }));
+
+  return (
+    <>
+      <ItemRow
+        title={
+          vial
+            ? t('doses.vial.selected', { size: formatVialSize(i18n, vial) })
+            : t('doses.vial.none')
+        }
+        subtitle={drawText}
+        leading={<VialIcon color={vial ? compound.category : 'secondaryText'} />}
+        onPress={() => setIsOpen(true)}
+      />
+      <OptionSheet
+        isVisible={isOpen}
+        title={t('doses.vial.title')}
+        options={[...vialOptions, { value: NO_VIAL_KEY, label: t('doses.vial.none') }]}
+        value={vialId ?? NO_VIAL_KEY}
+        onChange={(key) => onChange(key === NO_VIAL_KEY ? null : key)}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}
+
+function useDrawText(vial: Vial | undefined): string | undefined {
+  const { t, formatFixed } = useI18n();
+  const dose = useEnteredDose();
+  const draw = vial && dose && calculateVialDraw(vial, dose);
+  if (!draw) return undefined;
+  return t('doses.vial.draw', {
+    volume: formatFixed(draw.volumeMl, RECONSTITUTION_FRACTION_DIGITS),
+    units: formatFixed(draw.syringeUnits, RECONSTITUTION_FRACTION_DIGITS),
+  });
+}

@@ -1,0 +1,82 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import type { Compound } from '@/core/model';
+import { readDoseDefaults, readSuggestedZone } from '@/db/doseDrafts';
+import { useOnLogbookChange } from '@/features/common/logbookChanges';
+import { useReportFailure } from '@/features/common/toasts';
+import { useServices } from '@/features/common/useServices';
+import { useI18n } from '@/i18n/useI18n';
+import { formatAmountField, type DoseFields, type DoseValues } from './doseForm';
+
+export type DoseFieldName = keyof DoseFields;
+
+/** A change of one of these can change another field's default. */
+const SOURCE_FIELDS: string[] = ['compoundId', 'takenAt', 'link', 'status'];
+const COMPOUND_SPECIFIC_FIELDS: DoseFieldName[] = ['link', 'amount', 'unit', 'vialId'];
+
+interface DoseDefaultsOptions {
+  form: UseFormReturn<DoseFields, unknown, DoseValues>;
+  compounds: Compound[];
+  /** The fields whose initial values are already the user's choice. */
+  pinnedFields: DoseFieldName[];
+}
+
+/** Keeps each prefilled field in step with the compound and the time, until the user sets it. */
+export function useDoseDefaults({ form, compounds, pinnedFields }: DoseDefaultsOptions): void {
+  const { database } = useServices();
+  const i18n = useI18n();
+  const reportFailure = useReportFailure();
+  const pinnedFieldsRef = useRef(new Set<string>(pinnedFields));
+
+  function applyDefaults(isNewCompound: boolean): void {
+    const pinned = pinnedFieldsRef.current;
+    const fields = form.getValues();
+    const compound = compounds.find(({ id }) => id === fields.compoundId);
+    if (!compound) return;
+    const options = { shouldDirty: true, shouldValidate: form.formState.isSubmitted };
+
+    if (isNewCompound) {
+      COMPOUND_SPECIFIC_FIELDS.forEach((name) => pinned.delete(name));
+      const suggestedZone = readSuggestedZone(database, compound);
+      form.setValue('suggestedZone', suggestedZone);
+      if (!pinned.has('siteZone') || suggestedZone === null) {
+        form.setValue('siteZone', suggestedZone, options);
+      }
+    }
+
+    const link = pinned.has('link') ? fields.link : undefined;
+    const defaults = readDoseDefaults(database, { ...fields, compound, link });
+    if (!pinned.has('link')) form.setValue('link', defaults.link, options);
+    if (!pinned.has('vialId')) form.setValue('vialId', defaults.vialId, options);
+    if (!pinned.has('amount') && !pinned.has('unit')) {
+      form.setValue('amount', formatAmountField(i18n, defaults.amount), options);
+      form.setValue('unit', defaults.unit, options);
+    }
+  }
+
+  function refreshDefaults(isNewCompound: boolean): void {
+    try {
+      applyDefaults(isNewCompound);
+    } catch (error) {
+      reportFailure(error);
+    }
+  }
+
+  const handleUserChange = useEffectEvent((name: string) => {
+    pinnedFieldsRef.current.add(name);
+    if (SOURCE_FIELDS.includes(name)) refreshDefaults(name === 'compoundId');
+  });
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        // A control's change has this type, and `setValue` has none.
+        callback: ({ name, type }) => type === 'change' && name && handleUserChange(name),
+      }),
+    [form],
+  );
+
+  // A vial that is added from this form gets preselected. The form's own save is left alone.
+  useOnLogbookChange(() => !form.formState.isSubmitting && refreshDefaults(false));
+}
