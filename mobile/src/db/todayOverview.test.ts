@@ -52,7 +52,7 @@ describe('due doses', () => {
     saveDoseLog(database, buildDoseLog(MONDAY_LINK));
     expect(readOverview('2027-01-11')).toMatchObject({
       dueDoses: [],
-      nextDose: { date: '2027-01-18' },
+      nextDoses: [{ date: '2027-01-18' }],
     });
   });
 });

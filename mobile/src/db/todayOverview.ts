@@ -25,14 +25,18 @@ export interface TodayDose extends ScheduledDose {
   previousStep: DoseAmount | null;
 }
 
+/** A dose of another day has no suggestion and no step comparison. */
+export type ShownDose = ScheduledDose & Partial<TodayDose>;
+
 export interface TodayOverview {
-  now: Date;
   hasCompounds: boolean;
+  /** True when a dose that is still to come has reminders on. */
+  hasReminders: boolean;
   /** The dose nearest to `now` comes first; the others follow by time. */
   dueDoses: TodayDose[];
   earlierDoseCount: number;
-  /** The first dose to come, when nothing is due. */
-  nextDose: TodayDose | null;
+  /** When nothing is due, the doses of the next day that has any. */
+  nextDoses: TodayDose[];
   week: DayDoses[];
   zoneAges: ZoneAges;
   /** Compounds with neither a schedule nor a log. One taken as needed leaves with its first log. */
@@ -47,10 +51,11 @@ export function readTodayOverview(database: Database, now: Date): TodayOverview 
   const siteDoses = listLatestSiteDoses(database);
 
   const { currentDoses, earlierDoses } = selectDueDoses(trackedSchedules, now);
+  const nextDoses = listNextDoses(trackedSchedules, now);
   const nearestDose = findNearestDose(currentDoses, now);
   const shownDoses = nearestDose
     ? [nearestDose, ...currentDoses.filter((dose) => dose !== nearestDose)]
-    : listNextDoses(trackedSchedules, now).slice(0, 1);
+    : nextDoses.filter(({ date }) => date === nextDoses[0]?.date);
   const suggestedZones = suggestSiteZones(
     shownDoses.map(({ compound }) => compound.rotationZones),
     siteDoses,
@@ -62,11 +67,11 @@ export function readTodayOverview(database: Database, now: Date): TodayOverview 
   }));
 
   return {
-    now,
     hasCompounds: allCompounds.some(({ archived }) => !archived),
+    hasReminders: nextDoses.some(({ schedule }) => schedule.remindersOn),
     dueDoses: nearestDose ? todayDoses : [],
     earlierDoseCount: earlierDoses.length,
-    nextDose: nearestDose ? null : (todayDoses[0] ?? null),
+    nextDoses: nearestDose ? [] : todayDoses,
     week: listDayDoses(trackedSchedules, listRangeLogs(database, range, allCompounds), {
       range,
       now,

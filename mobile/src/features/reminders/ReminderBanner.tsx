@@ -8,8 +8,13 @@ import { useServices } from '../common/useServices';
 import { useReminderPermission, useRequestReminderPermission } from './useReminderPermission';
 import { useHasReminderSyncFailed } from './useReminderSync';
 
+interface ReminderBannerProps {
+  /** A missing permission matters only while a schedule has reminders on. */
+  needsPermission: boolean;
+}
+
 /** Says why reminders will not arrive, with the action that fixes it. Otherwise renders nothing. */
-export function ReminderBanner(): ReactElement | null {
+export function ReminderBanner({ needsPermission }: ReminderBannerProps): ReactElement | null {
   const { t } = useI18n();
   const { openSystemSettings } = useServices();
   const { data: permission = 'granted' } = useReminderPermission();
@@ -17,9 +22,10 @@ export function ReminderBanner(): ReactElement | null {
   const requestPermission = useRequestReminderPermission();
   const notifyLogbookChanged = useNotifyLogbookChanged();
   const reportFailure = useReportFailure();
-  if (permission === 'granted' && !hasSyncFailed) return null;
+  const lacksPermission = needsPermission && permission !== 'granted';
+  if (!lacksPermission && !hasSyncFailed) return null;
 
-  const cause = permission === 'granted' ? 'failed' : permission;
+  const cause = lacksPermission ? permission : 'failed';
   const actions = {
     denied: () => openSystemSettings().catch(reportFailure),
     undetermined: requestPermission,

@@ -1,14 +1,8 @@
 import type { Href } from 'expo-router';
-import type { ScheduledDose } from '@/core/dueDoses';
-import type { TodayDose } from '@/db/todayOverview';
+import type { ShownDose } from '@/db/todayOverview';
 
 /** Log Dose, linked to the occurrence of `dose` and with its suggested zone selected. */
-export function getLogDoseHref({
-  compound,
-  schedule,
-  date,
-  suggestedZone,
-}: ScheduledDose & Partial<TodayDose>): Href {
+export function getLogDoseHref({ compound, schedule, date, suggestedZone }: ShownDose): Href {
   const link = { compoundId: compound.id, scheduleId: schedule.id, scheduledDate: date };
   return {
     pathname: '/doses/new',

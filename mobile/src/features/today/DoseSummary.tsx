@@ -1,0 +1,61 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ZoneAges } from '@/core/siteRotation';
+import type { TodayDose } from '@/db/todayOverview';
+import { Column, Row } from '@/design/Layout';
+import { Notice } from '@/design/Notice';
+import { Numeral } from '@/design/Numeral';
+import { Text } from '@/design/Text';
+import { spacing } from '@/design/tokens';
+import { useI18n } from '@/i18n/useI18n';
+import { CompoundIcon } from '../common/CompoundIcon';
+import { SiteThumbnail } from '../doses/SiteThumbnail';
+import { useDoseTexts } from './useDoseTexts';
+
+interface DoseSummaryProps {
+  dose: TodayDose;
+  zoneAges: ZoneAges;
+  pill: ReactNode;
+}
+
+/** The large presentation of one dose: name, amount, suggested site and any new step. */
+export function DoseSummary({ dose, zoneAges, pill }: DoseSummaryProps): ReactElement {
+  const { t, formatNumber } = useI18n();
+  const { site, newStep } = useDoseTexts(dose);
+  const { compound, suggestedZone } = dose;
+  return (
+    <>
+      <Row gap="sm">
+        <Column gap="none" fill>
+          <Row style={styles.pill}>{pill}</Row>
+          <Text variant="cardTitle" role="heading">
+            {compound.name}
+          </Text>
+          <Numeral value={formatNumber(dose.amount)} unit={t(`common.units.${compound.unit}`)} />
+          {site && (
+            <Row gap="xs" wrap accessible style={styles.site}>
+              <Text variant="caption" color="secondaryText">
+                {t('today.dose.suggestedSite')}
+              </Text>
+              <Text variant="captionStrong">{site}</Text>
+            </Row>
+          )}
+        </Column>
+        {suggestedZone ? (
+          <SiteThumbnail siteZone={suggestedZone} zoneAges={zoneAges} />
+        ) : (
+          <View style={styles.icon}>
+            <CompoundIcon compound={compound} size="large" />
+          </View>
+        )}
+      </Row>
+      {newStep && <Notice message={newStep} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: { marginBottom: spacing.sm },
+  site: { rowGap: 0 },
+  icon: { alignSelf: 'flex-start' },
+});

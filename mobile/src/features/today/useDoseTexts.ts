@@ -1,0 +1,48 @@
+import { isOverdue } from '@/core/dueDoses';
+import type { ShownDose } from '@/db/todayOverview';
+import { useI18n } from '@/i18n/useI18n';
+import { useNow, useToday } from '../common/clock';
+
+export interface DoseTexts {
+  isOverdue: boolean;
+  title: string;
+  /** "8:00 AM" */
+  time: string;
+  /** Like `time` for today's dose; otherwise "Yesterday, 8:00 AM". */
+  dayAndTime: string;
+  site: string | null;
+  newStep: string | null;
+  logLabel: string;
+  skipLabel: string;
+}
+
+/** The texts that every presentation of a scheduled dose shares. */
+export function useDoseTexts(dose: ShownDose): DoseTexts {
+  const { t, formatAmount, formatDay, formatTime } = useI18n();
+  const today = useToday();
+  const isDoseOverdue = isOverdue(dose, useNow());
+  const { compound, date, schedule, suggestedZone, previousStep } = dose;
+  const name = compound.name;
+  const amount = formatAmount(dose.amount, compound.unit);
+  const time = formatTime(schedule.timeOfDay);
+  const day = formatDay(date, today, 'shortWithWeekday');
+  const dayAndTime = date === today ? time : t('common.dayAndTime', { day, time });
+  const site = suggestedZone ? t(`common.zones.${suggestedZone}`) : null;
+  const newStep = previousStep
+    ? t('today.dose.newStep', { amount: formatAmount(previousStep.amount, previousStep.unit) })
+    : null;
+  const details = [isDoseOverdue && t('today.dose.overdue'), dayAndTime, site, newStep]
+    .filter(Boolean)
+    .join(t('common.listSeparator'));
+
+  return {
+    isOverdue: isDoseOverdue,
+    title: t('today.dose.title', { name, amount }),
+    time,
+    dayAndTime,
+    site,
+    newStep,
+    logLabel: t('today.dose.logLabel', { name, amount, details }),
+    skipLabel: t('today.dose.skipLabel', { name, time: dayAndTime }),
+  };
+}
