@@ -1,7 +1,7 @@
 import { chromium } from '@playwright/test';
 import path from 'node:path';
-import which from 'which';
 import { BRAND_MARK } from '@/design/brandMarkGeometry';
+import { findChromium } from '../findChromium';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../mobile/assets/images');
 const BLUE_GRADIENT = 'linear-gradient(#2F6BEA, #1E44C8)';
@@ -57,9 +57,7 @@ function buildPage({ size, markRatio, color, isMonochrome, background }: IconSpe
 }
 
 async function renderIcons(): Promise<void> {
-  const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
-  });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   const page = await browser.newPage();
   for (const [name, spec] of Object.entries(ICONS)) {
     await page.setViewportSize({ width: spec.size, height: spec.size });
