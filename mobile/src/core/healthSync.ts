@@ -1,7 +1,7 @@
 import { MILLISECONDS_PER_DAY, MILLISECONDS_PER_MINUTE, type RecordedDateTime } from './calendar';
-import { WEIGHT_KG_RANGE } from './limits';
 import type { WeightEntry } from './model';
 import { roundHalfUp } from './rounding';
+import { isWeightInRange } from './weightUnits';
 
 const DUPLICATE_MILLISECONDS = MILLISECONDS_PER_MINUTE;
 const DUPLICATE_KG = 0.05;
@@ -25,8 +25,7 @@ export function isDuplicateMeasurement(first: Measurement, second: Measurement):
 }
 
 export function isImportableSample(sample: { kg: number; isOwnSample: boolean }): boolean {
-  const { min, max } = WEIGHT_KG_RANGE;
-  return !sample.isOwnSample && sample.kg >= min && sample.kg <= max;
+  return !sample.isOwnSample && isWeightInRange(sample.kg);
 }
 
 function getBucketIndex({ measuredAt }: Measurement): number {

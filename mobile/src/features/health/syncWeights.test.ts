@@ -190,6 +190,12 @@ describe('export', () => {
     expect(health.samples).toEqual([]);
   });
 
+  test('an entry that is saved during the sync waits for the next one', async () => {
+    runDuringRead(() => saveRow(database, weightEntries, { ...entry, id: 'second', kg: 90 }));
+    await runSync();
+    expect(health.samples).toMatchObject([{ kg: 80 }]);
+  });
+
   test('an entry that is deleted during the sync is not written', async () => {
     runDuringRead(() => deleteRow(database, weightEntries, entry.id));
     await runSync();

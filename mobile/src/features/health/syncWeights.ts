@@ -69,9 +69,15 @@ function importSamples({ database, createId }: SyncContext, samples: HealthWeigh
  * Tries every entry, then rejects if any write failed. A failed write may still have been stored;
  * the retry then finds it among `samples` and does not repeat it.
  */
-async function exportEntries(context: SyncContext, samples: HealthWeightSample[]): Promise<void> {
+async function exportEntries(
+  context: SyncContext,
+  entryIds: Set<string>,
+  samples: HealthWeightSample[],
+): Promise<void> {
   const { database, health } = context;
-  const entries = listUnexportedEntries(database).map(toMeasurement);
+  const entries = listUnexportedEntries(database)
+    .filter(({ id }) => entryIds.has(id))
+    .map(toMeasurement);
   const entriesToWrite = removeDuplicates(entries, samples);
   const idsToWrite = new Set(entriesToWrite.map(({ id }) => id));
   const duplicateIds = entries.map(({ id }) => id).filter((id) => !idsToWrite.has(id));
@@ -107,11 +113,13 @@ export async function syncWeights(
 
   const startedAt = toRecordedDateTime(new Date());
   const lastSync = readsAllSamples ? null : readSettings(database).lastHealthSync;
-  const samples = await health.listWeights(getReadStart(lastSync, listUnexportedEntries(database)));
+  // An entry that is saved during the read waits for the next sync, which follows its Undo.
+  const unexportedEntries = listUnexportedEntries(database);
+  const samples = await health.listWeights(getReadStart(lastSync, unexportedEntries));
   if (!canContinue(context)) return 'interrupted';
 
   importSamples(context, samples);
-  await exportEntries(context, samples);
+  await exportEntries(context, new Set(unexportedEntries.map(({ id }) => id)), samples);
   if (!canContinue(context)) return 'interrupted';
 
   updateSettings(database, { lastHealthSync: startedAt });
