@@ -31,6 +31,17 @@ export type DoseMarker = Pick<DoseLog, 'takenAt' | 'amount' | 'unit'>;
 
 const PERIOD_DAY_COUNTS = { month: FREE_HISTORY_DAY_COUNT, quarter: 90, year: 365 };
 
+/** A day's normal fluctuation stays small on an axis of at least this span. */
+export const MIN_WEIGHT_AXIS_SPAN_KG = 1.5;
+
+function getRangeEndingOn(toDate: LocalDate, dayCount: number): DateRange {
+  return { fromDate: addDays(toDate, 1 - dayCount), toDate };
+}
+
+export function getLatestMonthRange(today: LocalDate): DateRange {
+  return getRangeEndingOn(today, PERIOD_DAY_COUNTS.month);
+}
+
 /** Consecutive ranges of one period, newest first, from `today` back to `earliestDate`. */
 export function listPeriodRanges(
   period: WeightPeriod,
@@ -41,10 +52,9 @@ export function listPeriodRanges(
     PERIOD_DAY_COUNTS.month,
   );
   const dayCount = period === 'all' ? historyDayCount : PERIOD_DAY_COUNTS[period];
-  return Array.from({ length: Math.ceil(historyDayCount / dayCount) }, (_, index) => ({
-    fromDate: addDays(today, 1 - (index + 1) * dayCount),
-    toDate: addDays(today, -index * dayCount),
-  }));
+  return Array.from({ length: Math.ceil(historyDayCount / dayCount) }, (_, index) =>
+    getRangeEndingOn(addDays(today, -index * dayCount), dayCount),
+  );
 }
 
 /** The first dose of each run of equal amounts. `markers` is in time order. */

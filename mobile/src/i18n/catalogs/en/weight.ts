@@ -1,1 +1,56 @@
-export const weight = {} as const;
+export const weight = {
+  title: 'Weight',
+  add: 'Log weight',
+  unit: 'Weight unit',
+  empty: {
+    title: 'No weight yet',
+    hint: 'Log your weight to see it on a chart, next to your doses.',
+  },
+  tile: {
+    none: 'Not yet',
+    noneRecent: 'None lately',
+    hint: 'Log your first weight',
+    unavailable: 'Couldn’t load',
+    label: 'Weight, %{status}, %{detail}',
+  },
+  periodLabel: 'Chart range',
+  periods: { month: '30 days', quarter: '90 days', year: '1 year', all: 'All' },
+  changeInPeriod: {
+    month: '%{change} in 30 days',
+    quarter: '%{change} in 90 days',
+    year: '%{change} in 1 year',
+    all: '%{change} overall',
+  },
+  chart: {
+    earlier: 'Show earlier weights',
+    later: 'Show later weights',
+    dateRange: '%{from} – %{to}',
+    mean: '%{weight} on average',
+    noEntries: 'No weight logged in these dates',
+    oneEntry: 'Weight chart with one entry: %{weight} on %{date}.',
+    summary:
+      'Weight chart from %{firstWeight} on %{firstDate} to %{lastWeight} on %{lastDate}. Lowest %{lowest}, highest %{highest}.',
+    summaryWithDoses: '%{summary} Doses of %{compound}: %{steps}.',
+    step: '%{amount} from %{date}',
+    doses: '%{compound} doses',
+    noDoses: 'No doses in these dates',
+    chooseCompound: 'Doses on the chart',
+  },
+  row: {
+    fromHealth: 'From Apple Health',
+    change: 'change of %{change}',
+  },
+  editor: {
+    editTitle: 'Edit weight',
+    when: 'When',
+    last: 'Last: %{weight} · %{day}',
+    decrease: 'Decrease by %{step}',
+    increase: 'Increase by %{step}',
+    outOfRange: 'Enter a weight from %{min} to %{max}.',
+    tooPrecise: 'Use %{max} decimal places or fewer.',
+    save: 'Save weight',
+    saved: 'Weight saved',
+    delete: 'Delete weight',
+    deleted: 'Weight deleted',
+  },
+} as const;
