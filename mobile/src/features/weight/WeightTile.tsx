@@ -53,20 +53,18 @@ export function WeightTile(): ReactElement {
       >
         <Row gap="sm" style={styles.heading}>
           <IconTile icon={Scale} size="small" />
-          <Text variant="label" color="secondaryText">
+          <Text variant="captionStrong" color="secondaryText">
             {t('weight.title')}
           </Text>
         </Row>
-        <Column gap="xs">
-          <Text variant="cardTitle">{status}</Text>
-          {points.length > 1 ? (
-            <Sparkline points={points} minimumSpan={MIN_WEIGHT_AXIS_SPAN_KG} />
-          ) : (
-            <Text variant="caption" color="secondaryText">
-              {detail}
-            </Text>
-          )}
-        </Column>
+        <Text variant="cardTitle">{status}</Text>
+        {points.length > 1 ? (
+          <Sparkline points={points} minimumSpan={MIN_WEIGHT_AXIS_SPAN_KG} />
+        ) : (
+          <Text variant="caption" color="secondaryText">
+            {detail}
+          </Text>
+        )}
       </TouchableCard>
       <View style={styles.addButton}>
         <IconButton

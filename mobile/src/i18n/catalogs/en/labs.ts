@@ -1,11 +1,19 @@
 export const labs = {
   title: 'Labs',
   add: 'Add lab result',
-  latestResults: 'Latest result of each marker',
-  change: 'change of %{change}',
+  panels: {
+    hormones: 'Hormones',
+    metabolic: 'Blood sugar',
+    lipids: 'Lipids',
+    blood: 'Blood count',
+    organs: 'Liver, kidney and prostate',
+    custom: 'Your own markers',
+  },
+  labelWithChange: '%{result}, change of %{change}',
   empty: {
     title: 'No lab results yet',
     hint: 'Add the numbers from your lab report, and follow each marker over time.',
+    action: 'Add a result',
     recentTitle: 'No results in the last 30 days',
     markerHint: 'Add a result to follow this marker over time.',
   },

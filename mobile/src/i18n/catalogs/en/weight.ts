@@ -5,6 +5,7 @@ export const weight = {
   empty: {
     title: 'No weight yet',
     hint: 'Log your weight to see it on a chart, next to your doses.',
+    action: 'Log your first weight',
   },
   tile: {
     none: 'Not yet',
@@ -35,13 +36,16 @@ export const weight = {
     doses: '%{compound} doses',
     noDoses: 'No doses in these dates',
     chooseCompound: 'Doses on the chart',
+    chooseCompoundHint: 'Changes the compound on the chart',
   },
   row: {
-    fromHealth: 'From Apple Health',
-    change: 'change of %{change}',
+    fromHealth: '%{time} · Apple Health',
+    label: '%{day}, %{time}, %{weight}',
+    labelWithChange: '%{day}, %{time}, %{weight}, change of %{change}',
   },
   editor: {
     editTitle: 'Edit weight',
+    weightInUnit: 'Weight in %{unit}',
     when: 'When',
     last: 'Last: %{weight} · %{day}',
     decrease: 'Decrease by %{step}',

@@ -1,0 +1,1 @@
+export { NewLabResultScreen as default } from '@/features/labs/LabEditorScreens';

@@ -1,0 +1,1 @@
+export { EditWeightScreen as default } from '@/features/weight/WeightEditorScreens';

@@ -1,0 +1,1 @@
+export { NewWeightScreen as default } from '@/features/weight/WeightEditorScreens';
