@@ -22,6 +22,10 @@ export type TemplateKey = keyof typeof COMPOUND_TEMPLATES;
 
 export const TEMPLATE_KEYS = Object.keys(COMPOUND_TEMPLATES) as [TemplateKey, ...TemplateKey[]];
 
+export const TEMPLATE_CATEGORIES = ['glp1', 'trt', 'hrt', 'peptide'] as const;
+
+export type TemplateCategory = (typeof TEMPLATE_CATEGORIES)[number];
+
 const SUBCUTANEOUS_ZONES: SiteZone[] = [
   'leftAbdomen',
   'rightAbdomen',

@@ -26,6 +26,11 @@ export interface Occurrence {
   amount: number;
 }
 
+interface NextOccurrencesQuery {
+  after: Date;
+  count: number;
+}
+
 const DAYS_PER_WEEK = 7;
 
 /** The step with the latest `fromDate` on or before `date`. The steps may be in any order. */
@@ -71,47 +76,72 @@ export function listOccurrenceDates(
   return dates;
 }
 
+/** The dates of the first `count` occurrences due strictly after `after`, however far away. */
+export function listNextOccurrenceDates(
+  recurrence: Recurrence,
+  { after, count }: NextOccurrencesQuery,
+): LocalDate[] {
+  const afterDate = toLocalDate(after);
+  const searchDate = recurrence.startDate > afterDate ? recurrence.startDate : afterDate;
+  const range = {
+    // A daylight-saving gap at midnight moves the previous date's occurrence into `afterDate`.
+    fromDate: addDays(searchDate, -1),
+    toDate: addDays(searchDate, count * getPeriodDays(recurrence)),
+  };
+  return listOccurrenceDates(recurrence, range)
+    .filter((date) => toInstant(date, recurrence.timeOfDay) > after)
+    .slice(0, count);
+}
+
+/** The date of the latest occurrence due at or before `instant`, however long ago. */
+export function findLatestOccurrenceDate(recurrence: Recurrence, instant: Date): LocalDate | null {
+  const { endDate, timeOfDay } = recurrence;
+  const instantDate = toLocalDate(instant);
+  const toDate = endDate !== null && endDate < instantDate ? endDate : instantDate;
+  const fromDate = addDays(toDate, -getPeriodDays(recurrence) - 1);
+  const dates = listOccurrenceDates(recurrence, { fromDate, toDate });
+  return dates.filter((date) => toInstant(date, timeOfDay) <= instant).pop() ?? null;
+}
+
 export function listOccurrences(
   schedule: DoseRecurrence,
   titrationSteps: readonly AmountStep[],
   range: DateRange,
 ): Occurrence[] {
-  return listOccurrenceDates(schedule, range).map((date) => ({
-    date,
-    dueAt: toInstant(date, schedule.timeOfDay),
-    amount: getAmountOnDate(schedule, titrationSteps, date),
-  }));
+  return listOccurrenceDates(schedule, range).map((date) =>
+    getOccurrence(schedule, titrationSteps, date),
+  );
 }
 
-/** The first `count` occurrences due strictly after `after`, however far away they are. */
 export function listNextOccurrences(
   schedule: DoseRecurrence,
   titrationSteps: readonly AmountStep[],
-  { after, count }: { after: Date; count: number },
+  query: NextOccurrencesQuery,
 ): Occurrence[] {
-  const afterDate = toLocalDate(after);
-  const searchDate = schedule.startDate > afterDate ? schedule.startDate : afterDate;
-  const range = {
-    // A daylight-saving gap at midnight moves the previous date's occurrence into `afterDate`.
-    fromDate: addDays(searchDate, -1),
-    toDate: addDays(searchDate, count * getPeriodDays(schedule)),
-  };
-  return listOccurrences(schedule, titrationSteps, range)
-    .filter(({ dueAt }) => dueAt > after)
-    .slice(0, count);
+  return listNextOccurrenceDates(schedule, query).map((date) =>
+    getOccurrence(schedule, titrationSteps, date),
+  );
 }
 
-/** The latest occurrence due at or before `instant`, however long ago. */
 export function findLatestOccurrence(
   schedule: DoseRecurrence,
   titrationSteps: readonly AmountStep[],
   instant: Date,
 ): Occurrence | null {
-  const date = toLocalDate(instant);
-  const toDate = schedule.endDate !== null && schedule.endDate < date ? schedule.endDate : date;
-  const fromDate = addDays(toDate, -getPeriodDays(schedule) - 1);
-  const occurrences = listOccurrences(schedule, titrationSteps, { fromDate, toDate });
-  return occurrences.filter(({ dueAt }) => dueAt <= instant).pop() ?? null;
+  const date = findLatestOccurrenceDate(schedule, instant);
+  return date === null ? null : getOccurrence(schedule, titrationSteps, date);
+}
+
+function getOccurrence(
+  schedule: DoseRecurrence,
+  titrationSteps: readonly AmountStep[],
+  date: LocalDate,
+): Occurrence {
+  return {
+    date,
+    dueAt: toInstant(date, schedule.timeOfDay),
+    amount: getAmountOnDate(schedule, titrationSteps, date),
+  };
 }
 
 /** The distance between candidate dates; a weekly schedule then filters them by weekday. */

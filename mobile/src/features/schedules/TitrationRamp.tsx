@@ -1,0 +1,104 @@
+import { useRef, type ReactElement } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import type { DoseUnit } from '@/core/model';
+import type { TitrationStage } from '@/core/titration';
+import { Text } from '@/design/Text';
+import { createThemedStyles } from '@/design/theme';
+import { spacing } from '@/design/tokens';
+import { useI18n } from '@/i18n/useI18n';
+import { useToday } from '../common/clock';
+
+const MIN_BAR_HEIGHT = 26;
+const MAX_BAR_HEIGHT = 58;
+/** Three stages fit a phone; a fourth is cut off, which shows that the ramp scrolls. */
+const MIN_STAGE_WIDTH = 90;
+
+interface TitrationRampProps {
+  stages: TitrationStage[];
+  unit: DoseUnit;
+}
+
+/** One bar per stage. A ramp that is wider than its card opens on the current stage. */
+export function TitrationRamp({ stages, unit }: TitrationRampProps): ReactElement {
+  const { t, formatAmount, formatDate } = useI18n();
+  const styles = useStyles();
+  const today = useToday();
+  const scrollRef = useRef<ScrollView>(null);
+  const stageWidth = MIN_STAGE_WIDTH * useWindowDimensions().fontScale;
+  const amounts = stages.map((stage) => stage.amount);
+  const minAmount = Math.min(...amounts);
+  const amountRange = Math.max(...amounts) - minAmount;
+
+  function getBarHeight(amount: number): number {
+    const fraction = amountRange === 0 ? 0 : (amount - minAmount) / amountRange;
+    return MIN_BAR_HEIGHT + fraction * (MAX_BAR_HEIGHT - MIN_BAR_HEIGHT);
+  }
+
+  function scrollToCurrentStage(): void {
+    const currentIndex = stages.findIndex((stage) => stage.isCurrent);
+    const x = Math.max(0, currentIndex - 1) * (stageWidth + spacing.xs);
+    scrollRef.current?.scrollTo({ x, animated: false });
+  }
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      focusable
+      showsHorizontalScrollIndicator={false}
+      onContentSizeChange={scrollToCurrentStage}
+      contentContainerStyle={styles.ramp}
+    >
+      {stages.map(({ fromDate, amount, isCurrent }) => {
+        const texts = {
+          amount: formatAmount(amount, unit),
+          date: formatDate(fromDate, 'short', today),
+        };
+        return (
+          <View
+            key={fromDate}
+            accessible
+            role="img"
+            accessibilityLabel={t(
+              `schedules.titration.${isCurrent ? 'currentStage' : 'stage'}`,
+              texts,
+            )}
+            style={[styles.stage, { minWidth: stageWidth }]}
+          >
+            <View
+              style={[
+                styles.bar,
+                isCurrent && styles.currentBar,
+                { minHeight: getBarHeight(amount) },
+              ]}
+            >
+              <Text variant="captionStrong" color={isCurrent ? 'onAccent' : 'accent'}>
+                {texts.amount}
+              </Text>
+            </View>
+            <Text
+              variant={isCurrent ? 'captionStrong' : 'caption'}
+              color={isCurrent ? 'text' : 'secondaryText'}
+              style={styles.date}
+            >
+              {t('schedules.titration.from', texts)}
+            </Text>
+          </View>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  ramp: { flexGrow: 1, alignItems: 'flex-end', gap: spacing.xs },
+  stage: { flexGrow: 1, gap: spacing.xs },
+  bar: {
+    paddingHorizontal: 10,
+    paddingVertical: spacing.xs,
+    borderRadius: 10,
+    backgroundColor: colors.accentContainer,
+  },
+  currentBar: { backgroundColor: colors.accent },
+  date: { paddingHorizontal: spacing.xs },
+}));
