@@ -1,5 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
-import type { LocalDate } from '@/core/calendar';
+import { getRecordedDate, type LocalDate } from '@/core/calendar';
 import type { Compound } from '@/core/model';
 import { combineUndoWrites, type Database, type UndoWrite } from './database';
 import { deleteRow, findRow, saveRow } from './rows';
@@ -20,14 +20,16 @@ export function findCompound(database: Database, id: string): Compound | null {
   return findRow(database, compounds, id);
 }
 
-export function hasDoseLogs(database: Database, compoundId: string): boolean {
-  const logs = database
-    .select({ id: doseLogs.id })
+/** `null` when the compound has no taken or skipped dose. */
+export function findFirstLogDate(database: Database, compoundId: string): LocalDate | null {
+  const [log] = database
+    .select({ takenAt: doseLogs.takenAt })
     .from(doseLogs)
     .where(eq(doseLogs.compoundId, compoundId))
+    .orderBy(doseLogs.takenAt)
     .limit(1)
     .all();
-  return logs.length > 0;
+  return log ? getRecordedDate(log.takenAt) : null;
 }
 
 /** A schedule's amounts are in the compound's unit, so a new unit would rescale all of them. */
@@ -48,7 +50,7 @@ export function saveCompound(database: Database, compound: Compound): UndoWrite 
 
 /** Archives a compound that has logs. Otherwise deletes it with its schedules and vials. */
 export function deleteCompound(database: Database, compound: Compound): UndoWrite {
-  if (hasDoseLogs(database, compound.id)) {
+  if (findFirstLogDate(database, compound.id) !== null) {
     return saveRow(database, compounds, { ...compound, archived: true });
   }
   const vialRows = database.select().from(vials).where(eq(vials.compoundId, compound.id)).all();

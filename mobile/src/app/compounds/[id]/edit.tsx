@@ -1,0 +1,1 @@
+export { EditCompoundScreen as default } from '@/features/compounds/EditCompoundScreen';

@@ -1,0 +1,1 @@
+export { CompoundScreen as default } from '@/features/compounds/CompoundScreen';

@@ -1,0 +1,1 @@
+export { NewCompoundScreen as default } from '@/features/compounds/NewCompoundScreen';
