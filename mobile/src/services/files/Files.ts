@@ -12,9 +12,9 @@ export interface WritableFile {
 
 /** The photo directory in the app's sandbox. Every `fileName` is relative to it. */
 export interface PhotoStore {
-  /** Moves the camera's temporary file into the directory. */
+  /** Copies the camera's temporary file into the directory, so that a failed save can be retried. */
   importCapture(captureUri: string, fileName: string): Promise<void>;
-  /** Deletes a temporary file of the camera that will not be imported. */
+  /** Deletes a temporary file of the camera. */
   discardCapture(captureUri: string): void;
   /** A URI for `Image`, or `null` when the file is missing. */
   findUri(fileName: string): string | null;

@@ -19,13 +19,13 @@ function writePhoto(fileName: string, ...chunks: number[][]) {
   file.close();
 }
 
-it('moves a capture out of the cache', async () => {
+it('copies a capture and leaves it in the cache for a retry', async () => {
   const capture = createCapture();
 
   await photos.importCapture(capture.uri, 'a.jpg');
 
   expect(photos.findUri('a.jpg')).toBe(new File(directory, 'a.jpg').uri);
-  expect(capture.exists).toBe(false);
+  expect(capture.exists).toBe(true);
 });
 
 it('rejects a capture that the system has purged', async () => {

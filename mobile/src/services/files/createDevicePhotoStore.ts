@@ -5,7 +5,7 @@ import type { PhotoStore } from './Files';
 export function createDevicePhotoStore(directory: Directory): PhotoStore {
   return {
     importCapture: async (captureUri, fileName) =>
-      new File(captureUri).move(resolveFile(directory, fileName)),
+      new File(captureUri).copy(resolveFile(directory, fileName)),
     discardCapture: (captureUri) => deleteIfExists(new File(captureUri)),
     findUri(fileName) {
       const file = resolveFile(directory, fileName);
