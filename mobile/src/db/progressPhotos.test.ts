@@ -22,7 +22,8 @@ test('pages list every photo once when all have the same time', () => {
   );
   insertRows(database, progressPhotos, photos);
   const firstPage = listPhotoPage(database, null);
-  expect([...firstPage, ...listPhotoPage(database, firstPage.at(-1))]).toEqual(photos.reverse());
+  const secondPage = listPhotoPage(database, firstPage.nextCursor);
+  expect([...firstPage.items, ...secondPage.items]).toEqual(photos.reverse());
 });
 
 test("a photo's doses are those taken on its date", () => {

@@ -2,13 +2,13 @@ import { and, asc, desc, eq, gt, gte, lt, lte, sql } from 'drizzle-orm';
 import { addDays, getRecordedDate, type RecordedDateTime } from '@/core/calendar';
 import type { Compound, DoseLog, ProgressPhoto, WeightEntry } from '@/core/model';
 import type { Database } from './database';
+import { findRow } from './rows';
 import { compounds, doseLogs, progressPhotos, weightEntries } from './schema';
 
 export const PHOTO_PAGE_SIZE = 30;
 
 export type PhotoCursor = Pick<ProgressPhoto, 'takenAt' | 'id'>;
-export type PhotoDose = Pick<DoseLog, 'id' | 'amount' | 'unit'> &
-  Pick<Compound, 'name' | 'category'>;
+export type PhotoDose = Pick<DoseLog, 'id' | 'amount' | 'unit'> & Pick<Compound, 'name'>;
 
 /** What the logbook holds around a photo. */
 export interface PhotoRecords {
@@ -18,15 +18,48 @@ export interface PhotoRecords {
 }
 
 /** Newest first. `cursor` is the last photo of the previous page. */
-export function listPhotoPage(database: Database, cursor: PhotoCursor | null): ProgressPhoto[] {
+export function listPhotoPage(
+  database: Database,
+  cursor: PhotoCursor | null,
+): { items: ProgressPhoto[]; nextCursor: PhotoCursor | null } {
   const { takenAt, id } = progressPhotos;
-  return database
+  const items = database
     .select()
     .from(progressPhotos)
     .where(cursor ? sql`(${takenAt}, ${id}) < (${cursor.takenAt}, ${cursor.id})` : undefined)
     .orderBy(desc(takenAt), desc(id))
     .limit(PHOTO_PAGE_SIZE)
     .all();
+  return { items, nextCursor: items[PHOTO_PAGE_SIZE - 1] ?? null };
+}
+
+export function findOutermostPhoto(
+  database: Database,
+  end: 'oldest' | 'newest',
+): ProgressPhoto | null {
+  const order = end === 'oldest' ? asc : desc;
+  const [photo] = database
+    .select()
+    .from(progressPhotos)
+    .orderBy(order(progressPhotos.takenAt), order(progressPhotos.id))
+    .limit(1)
+    .all();
+  return photo ?? null;
+}
+
+/**
+ * The oldest photo, then the photo `photoId`, or the newest if that is `undefined` or the oldest.
+ * Returns `null` with fewer than two photos.
+ */
+export function findComparisonPair(
+  database: Database,
+  photoId: string | undefined,
+): [ProgressPhoto, ProgressPhoto] | null {
+  const oldest = findOutermostPhoto(database, 'oldest');
+  const newest = findOutermostPhoto(database, 'newest');
+  if (!oldest || !newest || oldest.id === newest.id) return null;
+  const chosen = photoId && photoId !== oldest.id && findRow(database, progressPhotos, photoId);
+  return [oldest, chosen || newest];
 }
 
 /** The `fileNames` that no photo refers to. One JSON parameter holds any number of them. */
@@ -46,7 +79,6 @@ function listDosesOfDay(database: Database, takenAt: RecordedDateTime): PhotoDos
       amount: doseLogs.amount,
       unit: doseLogs.unit,
       name: compounds.name,
-      category: compounds.category,
     })
     .from(doseLogs)
     .innerJoin(compounds, eq(compounds.id, doseLogs.compoundId))

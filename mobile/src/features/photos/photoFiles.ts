@@ -1,4 +1,3 @@
-import type { ProgressPhoto } from '@/core/model';
 import type { Database } from '@/db/database';
 import { listUnreferencedFileNames } from '@/db/progressPhotos';
 import type { PhotoStore } from '@/services/files/Files';

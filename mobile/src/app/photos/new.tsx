@@ -1,0 +1,1 @@
+export { NewPhotoScreen as default } from '@/features/photos/NewPhotoScreen';
