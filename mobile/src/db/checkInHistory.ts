@@ -28,7 +28,11 @@ export function readCheckInHistory(database: Database, range: DateRange): CheckI
     .from(doseLogs)
     .where(
       and(
-        between(doseLogs.takenAt, addDays(range.fromDate, -MAX_CYCLE_DAY), addDays(range.toDate, 1)),
+        between(
+          doseLogs.takenAt,
+          addDays(range.fromDate, -MAX_CYCLE_DAY),
+          addDays(range.toDate, 1),
+        ),
         eq(doseLogs.status, 'taken'),
       ),
     )

@@ -68,7 +68,9 @@ test('the compound filter keeps only its doses', () => {
 
 test('an entry on the start date is not hidden', () => {
   insertRows(database, checkIns, [buildCheckIn({ day: '2026-12-13' })]);
-  expect(hasHiddenTimelineEntries(database, { ...everything, startDate: '2026-12-13' })).toBe(false);
+  expect(hasHiddenTimelineEntries(database, { ...everything, startDate: '2026-12-13' })).toBe(
+    false,
+  );
 });
 
 test('an entry on the day before the start date is hidden', () => {

@@ -32,7 +32,11 @@ export function AverageBarChart({ bars, color = 'accent' }: AverageBarChartProps
         const summary =
           average === null
             ? t('checkIns.history.noAverage', { label: name })
-            : t('checkIns.history.average', { label: name, average: averageText, count: checkInCount });
+            : t('checkIns.history.average', {
+                label: name,
+                average: averageText,
+                count: checkInCount,
+              });
         return (
           <View key={name} accessible role="img" accessibilityLabel={summary} style={styles.column}>
             <Text variant={bars.length > 8 ? 'micro' : 'captionStrong'} maxFontSizeMultiplier={1.2}>

@@ -92,7 +92,10 @@ function HistoryContent({ history, onMovePeriod }: HistoryContentProps): ReactEl
   const [metric, setMetric] = useState<CheckInMetric>('energy');
   const { checkIns, firstCheckInDay, range } = history;
   const metricOptions = CHECK_IN_METRICS.filter(
-    (name) => name !== 'morningErection' || name === metric || checkIns.some((checkIn) => checkIn[name] !== null),
+    (name) =>
+      name !== 'morningErection' ||
+      name === metric ||
+      checkIns.some((checkIn) => checkIn[name] !== null),
   ).map((name) => ({ value: name, label: t(`checkIns.metrics.${name}`) }));
   const latestCheckIns = checkIns.slice(-LISTED_CHECK_IN_COUNT).reverse();
 

@@ -15,10 +15,14 @@ interface CycleAveragesCardProps {
   metric: CheckInMetric;
 }
 
-export function CycleAveragesCard({ history, metric }: CycleAveragesCardProps): ReactElement | null {
+export function CycleAveragesCard({
+  history,
+  metric,
+}: CycleAveragesCardProps): ReactElement | null {
   const { t } = useI18n();
   const [compoundId, setCompoundId] = useState<string | null>(null);
-  const cycle = history.cycles.find(({ compound }) => compound.id === compoundId) ?? history.cycles[0];
+  const cycle =
+    history.cycles.find(({ compound }) => compound.id === compoundId) ?? history.cycles[0];
   if (!cycle) return null;
 
   const bars = listCycleAverages(history.checkIns, metric, cycle.doseDates).map((average, day) => ({

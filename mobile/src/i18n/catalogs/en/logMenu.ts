@@ -1,1 +1,20 @@
-export const logMenu = {} as const;
+export const logMenu = {
+  dose: 'Dose',
+  lastDose: 'Last: %{compound} · %{when}',
+  noDose: 'Log your first dose',
+  checkInDone: 'Done today',
+  checkInOpen: 'Not yet today',
+  noWeight: 'Add your weight',
+  lab: 'Lab result',
+  lastLab: 'Last on %{date}',
+  noLab: 'Add a blood test',
+  photo: 'Photo',
+  photoHint: 'Track your progress',
+  compounds: 'Compounds',
+  addCompound: 'Add a compound',
+  history: 'History',
+  checkInHistory: 'Check-ins',
+  weightHistory: 'Weight chart',
+  labHistory: 'Lab results',
+  photoHistory: 'Progress photos',
+} as const;

@@ -1,1 +1,21 @@
-export const timeline = {} as const;
+export const timeline = {
+  typeFilter: 'Entry type',
+  compoundFilter: 'Compound',
+  allCompounds: 'All compounds',
+  types: {
+    all: 'All',
+    dose: 'Doses',
+    checkIn: 'Check-ins',
+    weight: 'Weight',
+    lab: 'Labs',
+    photo: 'Photos',
+  },
+  weightChange: '%{change} since %{date}',
+  labResult: 'Lab result',
+  emptyTitle: 'Nothing logged yet',
+  emptyHint: 'Your doses, check-ins, weights and lab results line up here, day by day.',
+  noMatchTitle: 'Nothing to show',
+  noMatchHint: 'No entries match this filter yet.',
+  noRecentHint: 'Nothing was logged here in the last 30 days.',
+  addEntry: 'Add an entry',
+} as const;
