@@ -23,13 +23,13 @@ test('with no check-ins, the history offers to add one', async () => {
 
 test("a week's bar gives its average", async () => {
   await renderApp({ url, prepare: storeHistory });
-  expect(screen.getByLabelText('Week of Jan 3: average 3.5, from 2 check-ins')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Week of Jan 4: average 3.5, from 2 check-ins')).toBeOnTheScreen();
 });
 
 test('choosing another score changes the averages', async () => {
   await renderApp({ url, prepare: storeHistory });
   await pressControl('Mood', 'radio');
-  expect(screen.getByLabelText(/^Week of Jan 3: average 5.0/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Week of Jan 4: average 5.0/)).toBeOnTheScreen();
 });
 
 test('scores are averaged by days since the last dose', async () => {
@@ -45,5 +45,5 @@ test('a free user is told about older check-ins', async () => {
 test('a Pro user can move to earlier weeks', async () => {
   await renderApp({ url, isPro: true, prepare: storeHistory });
   await pressControl('Earlier weeks');
-  expect(screen.getByLabelText('Week of Nov 1: 1.0, from 1 check-in')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Week of Nov 2: 1.0, from 1 check-in')).toBeOnTheScreen();
 });

@@ -75,7 +75,7 @@ test('an unknown link offers the way to Today', async () => {
 
 test('a new time zone restarts the runtime on foreground', async () => {
   const { deviceLocale } = await renderApp();
-  deviceLocale.settings = { ...deviceLocale.settings, timeZone: 'America/New_York' };
+  deviceLocale.updateSettings({ timeZone: 'America/New_York' });
   await setAppState('active');
   expect(deviceLocale.restartCount).toBe(1);
 });
