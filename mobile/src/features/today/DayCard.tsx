@@ -1,10 +1,8 @@
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { CompoundDoseLog } from '@/core/dayDoses';
 import { Card, Divider } from '@/design/Card';
 import { Text } from '@/design/Text';
 import { spacing } from '@/design/tokens';
-import { DoseLogRow } from '../doses/DoseLogRow';
 
 interface DayCardProps {
   title: string;
@@ -26,22 +24,6 @@ export function DayCard({ title, children }: DayCardProps): ReactElement | null 
         </Fragment>
       ))}
     </Card>
-  );
-}
-
-export function DayLogsCard({
-  title,
-  logs,
-}: {
-  title: string;
-  logs: CompoundDoseLog[];
-}): ReactElement {
-  return (
-    <DayCard title={title}>
-      {logs.map((log) => (
-        <DoseLogRow key={log.doseLog.id} {...log} />
-      ))}
-    </DayCard>
   );
 }
 

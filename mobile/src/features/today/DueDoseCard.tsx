@@ -23,7 +23,7 @@ interface DueDoseCardProps {
 
 export function DueDoseCard({ dose, zoneAges, actions }: DueDoseCardProps): ReactElement {
   const { t } = useI18n();
-  const { isOverdue, dayAndTime: time, logLabel, skipLabel } = useDoseTexts(dose);
+  const { isOverdue, dayOrTime: time, logLabel, skipLabel } = useDoseTexts(dose);
   const pill = isOverdue ? (
     <Pill label={t('today.dose.overdueSince', { time })} tone="warning" icon={CircleAlert} />
   ) : (

@@ -48,13 +48,13 @@ const OVERSCROLL_HEIGHT = 1_000;
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  statusBarBackdrop: { backgroundColor: colors.gradientStart },
+  // The 1-point overlaps hide seams at fractional pixel positions.
+  statusBarBackdrop: { marginBottom: -1, backgroundColor: colors.gradientStart },
   overscrollBackdrop: {
     height: OVERSCROLL_HEIGHT,
     marginTop: -OVERSCROLL_HEIGHT,
     backgroundColor: colors.gradientStart,
   },
   header: { gap: spacing.sm, paddingVertical: spacing.sm, paddingHorizontal: spacing.lg },
-  // The overlap hides a seam at fractional pixel positions.
   fade: { position: 'absolute', top: -1, left: 0, right: 0, height: FADE_HEIGHT },
 }));

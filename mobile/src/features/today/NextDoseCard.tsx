@@ -1,6 +1,7 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
+import { countDaysBetween } from '@/core/calendar';
 import type { ZoneAges } from '@/core/siteRotation';
 import type { TodayDose } from '@/db/todayOverview';
 import { Card, Divider } from '@/design/Card';
@@ -28,8 +29,8 @@ export function NextDoseCard({
   zoneAges,
   isDayDone,
 }: NextDoseCardProps): ReactElement {
-  const { t, formatDayDistance } = useI18n();
-  const today = useToday();
+  const { t } = useI18n();
+  const dayCount = countDaysBetween(useToday(), dose.date);
   const { dayAndTime } = useDoseTexts(dose);
   return (
     <Card>
@@ -43,7 +44,9 @@ export function NextDoseCard({
             {t(isDayDone ? 'today.next.allDone' : 'today.next.nothingDue')}
           </Text>
           <Text variant="caption" color="secondaryText">
-            {t('today.next.heading', { distance: formatDayDistance(dose.date, today) })}
+            {dayCount === 1
+              ? t('today.next.tomorrow')
+              : t('today.next.inDays', { count: dayCount })}
           </Text>
         </Column>
       </Row>

@@ -1,11 +1,13 @@
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import type { ShownDose } from '@/db/todayOverview';
+import { Icon } from '@/design/Icon';
 import { Column, Row } from '@/design/Layout';
 import { Text } from '@/design/Text';
-import { MIN_TARGET_SIZE, spacing } from '@/design/tokens';
+import { createThemedStyles } from '@/design/theme';
+import { MIN_TARGET_SIZE, radius, spacing } from '@/design/tokens';
 import { Touchable } from '@/design/Touchable';
-import { Pill } from '@/design/Pill';
 import { useI18n } from '@/i18n/useI18n';
 import { CompoundIcon } from '../common/CompoundIcon';
 import type { DoseActions } from './useDoseActions';
@@ -18,27 +20,31 @@ interface OpenDoseRowProps {
   isInDayList?: boolean;
 }
 
-/** Pressing the row opens Log Dose; the button beside it skips the dose. */
 export function OpenDoseRow({ dose, actions, isInDayList }: OpenDoseRowProps): ReactElement {
   const { t } = useI18n();
+  const styles = useStyles();
   const texts = useDoseTexts(dose);
-  const details = [isInDayList ? texts.time : texts.dayAndTime, texts.site];
+  const showsOverdue = texts.isOverdue && !isInDayList;
+  const details = showsOverdue ? [texts.site] : [texts.time, texts.site];
+  const subtitle = details.filter(Boolean).join(' · ');
+  const openLogDose = () => actions.openLogDose(dose);
+
   return (
-    <Row gap="sm">
-      <Touchable
-        accessibilityLabel={texts.logLabel}
-        onPress={() => actions.openLogDose(dose)}
-        style={styles.logTarget}
-      >
+    <Row gap="none">
+      <Touchable accessibilityLabel={texts.logLabel} onPress={openLogDose} style={styles.summary}>
         <CompoundIcon compound={dose.compound} />
         <Column gap="none" fill style={styles.texts}>
           <Text variant="bodyStrong">{texts.title}</Text>
-          <Text variant="caption" color="secondaryText">
-            {texts.isOverdue && !isInDayList && (
-              <Text variant="captionStrong" color="warning">{`${t('today.dose.overdue')} · `}</Text>
-            )}
-            {details.filter(Boolean).join(' · ')}
-          </Text>
+          {showsOverdue && (
+            <Text variant="captionStrong" color="warning">
+              {t('today.dose.overdueSince', { time: texts.dayOrTime })}
+            </Text>
+          )}
+          {subtitle !== '' && (
+            <Text variant="caption" color="secondaryText">
+              {subtitle}
+            </Text>
+          )}
           {texts.newStep && (
             <Text variant="caption" color="accent">
               {texts.newStep}
@@ -49,16 +55,30 @@ export function OpenDoseRow({ dose, actions, isInDayList }: OpenDoseRowProps): R
       <Touchable
         accessibilityLabel={texts.skipLabel}
         onPress={() => actions.skipDose(dose)}
-        style={styles.skipTarget}
+        style={styles.target}
       >
-        <Pill label={t('today.dose.skip')} tone="neutral" />
+        <Text variant="captionStrong" color="secondaryText" maxFontSizeMultiplier={1.3}>
+          {t('today.dose.skip')}
+        </Text>
+      </Touchable>
+      {/* It repeats the row's own action, so screen readers do not need it. */}
+      <Touchable
+        aria-hidden
+        focusable={false}
+        accessibilityLabel={t('today.dose.log')}
+        onPress={openLogDose}
+        style={[styles.target, styles.logTarget]}
+      >
+        <View style={styles.logCircle}>
+          <Icon icon={Plus} color="accent" />
+        </View>
       </Touchable>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({
-  logTarget: {
+const useStyles = createThemedStyles(({ colors }) => ({
+  summary: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
@@ -66,5 +86,16 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   texts: { gap: 2 },
-  skipTarget: { minWidth: MIN_TARGET_SIZE, minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
-});
+  target: {
+    minWidth: MIN_TARGET_SIZE,
+    minHeight: MIN_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  logTarget: { marginRight: -spacing.xs },
+  logCircle: {
+    padding: spacing.sm,
+    borderRadius: radius.full,
+    backgroundColor: colors.accentContainer,
+  },
+}));

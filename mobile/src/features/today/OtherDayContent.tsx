@@ -4,7 +4,8 @@ import { Card } from '@/design/Card';
 import { EmptyState } from '@/design/EmptyState';
 import { useI18n } from '@/i18n/useI18n';
 import { useToday } from '../common/clock';
-import { DayCard, DayLogsCard } from './DayCard';
+import { DayCard } from './DayCard';
+import { DayLogs } from './DayLogs';
 import { OpenDoseRow } from './OpenDoseRow';
 import { useDoseActions } from './useDoseActions';
 
@@ -38,7 +39,7 @@ export function OtherDayContent({ day, onShowToday }: OtherDayContentProps): Rea
           <OpenDoseRow key={dose.schedule.id} dose={dose} actions={actions} isInDayList />
         ))}
       </DayCard>
-      <DayLogsCard title={t('today.day.logged')} logs={day.logs} />
+      <DayLogs date={day.date} logs={day.logs} />
     </>
   );
 }

@@ -11,7 +11,7 @@ import { useI18n } from '@/i18n/useI18n';
 import { CheckInTile } from '../checkIns/CheckInTile';
 import { useToday } from '../common/clock';
 import { ReminderBanner } from '../reminders/ReminderBanner';
-import { DayLogsCard } from './DayCard';
+import { DayLogs } from './DayLogs';
 import { DueDoseCard } from './DueDoseCard';
 import { NextDoseCard } from './NextDoseCard';
 import { OpenDoseRow } from './OpenDoseRow';
@@ -72,7 +72,7 @@ export function TodayContent({ overview }: { overview: TodayOverview }): ReactEl
           ))}
         </CardList>
       )}
-      <DayLogsCard title={t('today.day.loggedToday')} logs={logs} />
+      <DayLogs date={today} logs={logs} />
       <Row align="stretch">
         <CheckInTile />
       </Row>

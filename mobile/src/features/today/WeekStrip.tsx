@@ -81,7 +81,14 @@ const SELECTED_PALETTE = { foreground: lightColors.accent, overdue: lightColors.
 
 const useStyles = createThemedStyles(({ colors }) => ({
   strip: { flexDirection: 'row' },
-  day: { flex: 1, alignItems: 'center', paddingVertical: spacing.sm, borderRadius: spacing.lg },
-  today: { backgroundColor: colors.gradientContainer },
+  day: {
+    flex: 1,
+    alignItems: 'center',
+    paddingVertical: 7,
+    borderRadius: spacing.lg,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  today: { borderColor: colors.onGradient },
   selected: { backgroundColor: colors.onGradient },
 }));

@@ -10,6 +10,8 @@ export interface DoseTexts {
   time: string;
   /** Like `time` for today's dose; otherwise "Yesterday, 8:00 AM". */
   dayAndTime: string;
+  /** Like `time` for today's dose; otherwise "Yesterday". */
+  dayOrTime: string;
   site: string | null;
   newStep: string | null;
   logLabel: string;
@@ -40,6 +42,7 @@ export function useDoseTexts(dose: ShownDose): DoseTexts {
     title: t('today.dose.title', { name, amount }),
     time,
     dayAndTime,
+    dayOrTime: date === today ? time : day,
     site,
     newStep,
     logLabel: t('today.dose.logLabel', { name, amount, details }),

@@ -26,8 +26,12 @@ export const today = {
   },
   next: {
     allDone: 'All done for today',
-    nothingDue: 'Nothing due right now',
-    heading: 'Next dose · %{distance}',
+    nothingDue: 'Nothing due today',
+    tomorrow: 'Your next dose is tomorrow',
+    inDays: {
+      one: 'Your next dose is in %{count} day',
+      other: 'Your next dose is in %{count} days',
+    },
   },
   day: {
     past: {
@@ -43,6 +47,7 @@ export const today = {
     backToToday: 'Back to today',
     logged: 'Logged',
     loggedToday: 'Logged today',
+    loggedOn: 'Logged on %{date}',
   },
   setup: {
     firstCompoundTitle: 'Add your first compound',
@@ -63,7 +68,7 @@ export const today = {
     rowTitle: { one: '%{count} earlier dose overdue', other: '%{count} earlier doses overdue' },
     rowHint: 'Log, skip or dismiss',
     title: 'Earlier doses',
-    hint: 'These doses from the last 30 days have no entry. Tap one to log it, or skip it.',
+    hint: 'These doses from the last 30 days have no entry. Log the ones you took and skip the others.',
     dismissAll: 'Dismiss all',
     dismissHint: 'Dismissing adds nothing to your logbook.',
     dismissed: { one: '%{count} dose dismissed', other: '%{count} doses dismissed' },
