@@ -62,7 +62,7 @@ describe('sync', () => {
   test('a change of locale rewrites the texts', async () => {
     const prepare = (database) => updateSettings(database, { showReminderDetails: true });
     const { notifications, deviceLocale } = await renderWithSchedule({ prepare });
-    deviceLocale.settings = { ...deviceLocale.settings, languageTags: ['de-DE'] };
+    deviceLocale.updateSettings({ languageTags: ['en-DE'], decimalSeparator: ',' });
     await setAppState('active');
     expect(notifications.listPending()[0].body).toBe('Tirzepatide 2,5 mg');
   });
@@ -122,12 +122,12 @@ describe('taps', () => {
     const { authenticator } = await renderWithSchedule({
       prepare(database, services) {
         updateSettings(database, { lockEnabled: true });
-        services.authenticator.result = 'cancelled';
+        services.authenticator.promptResult = 'cancelled';
         services.notifications.tap(MONDAY_IDENTIFIER);
       },
     });
     expect(routerScreen).toHavePathname('/');
-    authenticator.result = 'success';
+    authenticator.promptResult = 'success';
     await pressControl(/Unlock/);
     expect(routerScreen).toHavePathnameWithParams(LOG_DOSE_URL);
   });
@@ -166,8 +166,10 @@ describe('banner', () => {
 
   test('a rejected request is reported and can be retried', async () => {
     jest.spyOn(console, 'error').mockImplementation(() => {});
-    const prepare = (_, { notifications }) => notifications.rejectNextRequest();
-    const { notifications } = await renderWithSchedule({ prepare });
+    const { notifications } = await renderWithSchedule();
+    await pressControl(/^Skip dose/);
+    notifications.rejectNextRequest();
+    await pressControl('Undo');
     await pressControl('Try again');
     expect(listPendingIdentifiers(notifications)).toContain(MONDAY_IDENTIFIER);
   });

@@ -41,7 +41,7 @@ test("dismissing all keeps today's dose", async () => {
   await openEarlierDoses();
   await pressControl('Dismiss all');
   await pressControl('Back to today');
-  expect(screen.getByText('Overdue · 8:00 AM')).toBeVisible();
+  expect(screen.getByText('Overdue · 08:00')).toBeVisible();
 });
 
 test('dismissing all can be undone', async () => {

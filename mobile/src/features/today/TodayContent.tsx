@@ -11,6 +11,7 @@ import { useI18n } from '@/i18n/useI18n';
 import { CheckInTile } from '../checkIns/CheckInTile';
 import { useToday } from '../common/clock';
 import { ReminderBanner } from '../reminders/ReminderBanner';
+import { WeightTile } from '../weight/WeightTile';
 import { DayLogs } from './DayLogs';
 import { DueDoseCard } from './DueDoseCard';
 import { NextDoseCard } from './NextDoseCard';
@@ -75,6 +76,7 @@ export function TodayContent({ overview }: { overview: TodayOverview }): ReactEl
       <DayLogs date={today} logs={logs} />
       <Row align="stretch">
         <CheckInTile />
+        <WeightTile />
       </Row>
     </>
   );

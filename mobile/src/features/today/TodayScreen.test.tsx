@@ -39,9 +39,9 @@ describe('a due dose', () => {
 
   test('becomes overdue when its time passes', async () => {
     await renderApp({ now: '2027-01-11T07:59:00', prepare: storeMondaySchedule });
-    expect(screen.getByText('Due 8:00 AM')).toBeVisible();
+    expect(screen.getByText('Due 08:00')).toBeVisible();
     await advanceTime(MILLISECONDS_PER_MINUTE);
-    expect(await screen.findByText('Overdue · 8:00 AM')).toBeVisible();
+    expect(await screen.findByText('Overdue · 08:00')).toBeVisible();
   });
 
   test('logged from Today a day late clears its own occurrence', async () => {
@@ -111,7 +111,7 @@ describe('with nothing due', () => {
   test("tomorrow's dose becomes due at midnight", async () => {
     await renderApp({ now: '2027-01-10T23:59:00', prepare: storeMondaySchedule });
     await advanceTime(MILLISECONDS_PER_MINUTE);
-    expect(await screen.findByText('Due 8:00 AM')).toBeVisible();
+    expect(await screen.findByText('Due 08:00')).toBeVisible();
   });
 
   test('a dose that became due in the background shows on foreground', async () => {
@@ -119,7 +119,7 @@ describe('with nothing due', () => {
     await setAppState('background');
     jest.setSystemTime(new Date('2027-01-11T07:00:00'));
     await setAppState('active');
-    expect(screen.getByText('Due 8:00 AM')).toBeVisible();
+    expect(screen.getByText('Due 08:00')).toBeVisible();
   });
 
   test('moving a schedule to Fridays makes no past Friday overdue', async () => {
@@ -204,5 +204,5 @@ test('a failed read offers a retry', async () => {
   });
   database.run(sql`ALTER TABLE unavailable RENAME TO dose_logs`);
   await pressControl('Try again');
-  expect(screen.getByText('Overdue · 8:00 AM')).toBeVisible();
+  expect(screen.getByText('Overdue · 08:00')).toBeVisible();
 });
