@@ -1,0 +1,99 @@
+import { buildDoseLog, buildSchedule, buildVial } from '@cadra/dev/testing/builders';
+import { listDoseLogs } from '@cadra/dev/testing/doseRows';
+import { renderWithRows } from '@cadra/dev/testing/renderWithRows';
+import { fillField, pickDateTime, pressControl } from '@cadra/dev/testing/renderApp';
+import { screen } from '@testing-library/react-native';
+import { findVial, listOpenVials } from '@/db/vials';
+
+const url = '/doses/new';
+const FINISH_SWITCH = 'Mark vial as finished';
+
+/** A 10 mg vial with `usedMg` taken from it, and 2.5 mg due. */
+function buildRows(usedMg, vialOverrides) {
+  return {
+    schedules: [buildSchedule()],
+    vials: [buildVial(vialOverrides)],
+    doseLogs: [
+      buildDoseLog({ vialId: 'vial', amount: usedMg, takenAt: '2027-01-04T08:00:00+01:00' }),
+    ],
+  };
+}
+
+test('the open vial is preselected, with its remainder', async () => {
+  const { database } = await renderWithRows(url, buildRows(2.5));
+  expect(await screen.findByText('Vial opened Jan 4 · 7.5 mg left')).toBeOnTheScreen();
+  await pressControl('Save dose');
+  expect(listDoseLogs(database)[1].vialId).toBe('vial');
+});
+
+test('the vial row shows the volume of the entered dose, for reference only', async () => {
+  await renderWithRows(url, buildRows(2.5));
+  expect(await screen.findByText(/^Reference only.* 0\.50 mL, or 50\.00 units/)).toBeOnTheScreen();
+});
+
+test('a dose can be logged without the vial', async () => {
+  const { database } = await renderWithRows(url, buildRows(2.5));
+  await pressControl(/^Vial: 10 mg in 2 mL/);
+  await pressControl('No vial', 'radio');
+  await pressControl('Save dose');
+  expect(listDoseLogs(database)[1].vialId).toBeNull();
+});
+
+test('a dose from before the vial was opened does not preselect it', async () => {
+  await renderWithRows(url, buildRows(2.5));
+  await pickDateTime(/^When/, '2027-01-02T08:00');
+  expect(screen.getByRole('button', { name: 'No vial' })).toBeOnTheScreen();
+});
+
+test('an empty vial does not block a log', async () => {
+  const { database } = await renderWithRows(url, buildRows(10));
+  await pressControl('Save dose');
+  expect(listDoseLogs(database)[1].vialId).toBe('vial');
+});
+
+test('a stored log keeps its finished vial', async () => {
+  await renderWithRows('/doses/dose', buildRows(2.5, { finished: true }));
+  expect(await screen.findByRole('button', { name: /^Vial: 10 mg/ })).toBeOnTheScreen();
+});
+
+test('a vial that is added from the form is preselected', async () => {
+  const { database } = await renderWithRows(url, { schedules: [buildSchedule()] });
+  await pressControl(/^Add a vial/);
+  await fillField('Amount in vial', '10');
+  await pressControl('Save vial');
+  await pressControl('Save dose');
+  expect(listDoseLogs(database)[0].vialId).toBe(listOpenVials(database, 'compound')[0].id);
+});
+
+describe('the dose that empties a vial', () => {
+  let database;
+
+  beforeEach(async () => {
+    ({ database } = await renderWithRows(url, buildRows(7.5)));
+  });
+
+  test('leaves it open unless the offer is accepted', async () => {
+    await pressControl('Save dose');
+    expect(findVial(database, 'vial').finished).toBe(false);
+  });
+
+  test('finishes it when the offer is accepted', async () => {
+    await pressControl(FINISH_SWITCH, 'switch');
+    await pressControl('Save dose');
+    expect(findVial(database, 'vial').finished).toBe(true);
+  });
+
+  test('reopens it on Undo', async () => {
+    await pressControl(FINISH_SWITCH, 'switch');
+    await pressControl('Save dose');
+    await pressControl('Undo');
+    expect(findVial(database, 'vial').finished).toBe(false);
+  });
+
+  test('leaves it open when the amount is then lowered', async () => {
+    await pressControl(FINISH_SWITCH, 'switch');
+    await fillField('Amount', '2');
+    await pressControl('Save dose');
+    expect(findVial(database, 'vial').finished).toBe(false);
+  });
+});
