@@ -1,5 +1,5 @@
 import { useId, type ReactElement } from 'react';
-import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import Svg, { Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import type { SiteZone } from '@/core/siteZones';
 import { useTheme } from '../theme';
 import {
@@ -21,10 +21,10 @@ interface BodyFigureProps {
 
 /** The figure is cropped at the neck and the knees, where it fades into the card. */
 const FADE_STOPS = [
-  { offset: 0.005, opacity: 1 },
-  { offset: 0.07, opacity: 0 },
+  { offset: 0.015, opacity: 1 },
+  { offset: 0.08, opacity: 0 },
   { offset: 0.92, opacity: 0 },
-  { offset: 0.995, opacity: 1 },
+  { offset: 0.985, opacity: 1 },
 ];
 
 /** The drawing only. It must sit on a card's `surface` color. */
@@ -51,9 +51,16 @@ export function BodyFigure({ view, width, getZonePaint }: BodyFigureProps): Reac
       {scale >= 1 && <Path d={BODY_DETAILS[view]} fill="none" strokeLinecap="round" {...line} />}
       {listViewZones(view).map((zone) => {
         const paint = getZonePaint(zone);
-        return paint && <Path key={zone} d={ZONE_GEOMETRY[zone].path} {...paint} />;
+        if (paint === null) return null;
+        // The surface under a translucent tint keeps the body's blue from graying it.
+        return (
+          <G key={zone}>
+            <Path d={ZONE_GEOMETRY[zone].path} fill={colors.surface} />
+            <Path d={ZONE_GEOMETRY[zone].path} {...paint} />
+          </G>
+        );
       })}
-      <Rect {...BODY_SIZE} fill={`url(#${fadeId})`} />
+      <Rect y={-2} width={BODY_SIZE.width} height={BODY_SIZE.height + 4} fill={`url(#${fadeId})`} />
     </Svg>
   );
 }

@@ -83,8 +83,8 @@ interface ZoneButtonProps {
 }
 
 const MARK_SIZE = 40;
-/** A 13-point label would overflow the narrow deltoid, upper arm and hip zones. */
-const NARROW_HIT_WIDTH = 48;
+/** A full-size mark would overflow these zones. */
+const NARROW_ZONE_PATTERN = /Deltoid|UpperArm|Hip/;
 
 function ZoneButton({ zone, role, state, onPress }: ZoneButtonProps): ReactElement {
   const theme = useTheme();
@@ -92,7 +92,7 @@ function ZoneButton({ zone, role, state, onPress }: ZoneButtonProps): ReactEleme
   const { hitRect, center } = ZONE_GEOMETRY[zone];
   const { x, y, width, height } = hitRect;
   const { ageDays, ageLabel, isSelected = false } = state;
-  const isNarrow = width <= NARROW_HIT_WIDTH;
+  const isNarrow = NARROW_ZONE_PATTERN.test(zone);
   const markPosition = { left: center.x - x - MARK_SIZE / 2, top: center.y - y - MARK_SIZE / 2 };
 
   return (

@@ -54,6 +54,7 @@ export function DoseEditor({
   const isTaken = status === 'taken';
 
   function saveDose(values: DoseValues): void {
+    if (!compound) return;
     const doseLog = toDoseLog(values);
     const usage = contextQuery.data?.vialUsages.find(({ vial }) => vial.id === doseLog.vialId);
     const vialToFinish =
@@ -66,7 +67,7 @@ export function DoseEditor({
           ...(vialToFinish ? [saveVial(database, { ...vialToFinish, finished: true })] : []),
         ]),
       {
-        message: storedLog ? t('doses.updated') : t(loggedKey, { compound: compound?.name ?? '' }),
+        message: storedLog ? t('doses.updated') : t(loggedKey, { compound: compound.name }),
         entryDate: getRecordedDate(doseLog.takenAt),
       },
     );

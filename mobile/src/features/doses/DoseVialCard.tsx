@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import type { Compound, Vial } from '@/core/model';
 import { calculateVialDraw, RECONSTITUTION_FRACTION_DIGITS } from '@/core/reconstitution';
-import type { VialUsage } from '@/core/vialRemainder';
+import { isExceededByDose, type VialUsage } from '@/core/vialRemainder';
 import { CardList } from '@/design/Card';
+import { IconTile } from '@/design/IconTile';
 import { ItemRow } from '@/design/ItemRow';
 import { useToday } from '@/features/common/clock';
 import { useField } from '@/features/common/forms/useField';
@@ -22,17 +24,19 @@ interface DoseVialCardProps {
 
 export function DoseVialCard({ compound, vialUsages }: DoseVialCardProps): ReactElement | null {
   const { t } = useI18n();
-  const canAddVial = compound.rotationZones.length > 0 && !compound.archived;
-  if (vialUsages.length === 0 && !canAddVial) return null;
+  const dose = useEnteredDose();
+  const isInjected = compound.rotationZones.length > 0;
+  const needsVial = vialUsages.every((usage) => dose !== null && isExceededByDose(usage, dose));
+  const offersNewVial = isInjected && needsVial && !compound.archived;
+  if (vialUsages.length === 0 && !offersNewVial) return null;
   return (
     <CardList>
-      {vialUsages.length > 0 ? (
-        <VialPickerRow compound={compound} vialUsages={vialUsages} />
-      ) : (
+      {vialUsages.length > 0 && <VialPickerRow compound={compound} vialUsages={vialUsages} />}
+      {offersNewVial && (
         <ItemRow
           title={t('doses.vial.add')}
           subtitle={t('doses.vial.addHint')}
-          leading={<VialIcon color={compound.category} />}
+          leading={<IconTile icon={Plus} />}
           onPress={() =>
             router.push({ pathname: '/vials/new', params: { compoundId: compound.id } })
           }

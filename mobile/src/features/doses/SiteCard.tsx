@@ -84,7 +84,7 @@ function SitePicker({ siteDoses }: { siteDoses: SiteDose[] }): ReactElement {
     { label: t('doses.site.legend.recent'), state: { ageDays: 0 } },
     { label: t('doses.site.legend.suggested'), state: { isSuggested: true } },
     { label: t('doses.site.legend.selected'), state: { isSelected: true } },
-  ];
+  ].filter(({ state }) => suggestedZone !== null || !state.isSuggested);
 
   return (
     <Card>
@@ -96,9 +96,7 @@ function SitePicker({ siteDoses }: { siteDoses: SiteDose[] }): ReactElement {
         accessibilityLabel={t('doses.site.title')}
         getZone={getZone}
         onPressZone={onChange}
-      />
-      <ZoneLegend
-        entries={legendEntries.filter(({ state }) => suggestedZone !== null || !state.isSuggested)}
+        legend={<ZoneLegend entries={legendEntries} />}
       />
       <Row gap="sm" justify="center" wrap>
         {suggestedZone !== null && (

@@ -1,4 +1,4 @@
-import { useState, type ComponentProps, type ReactElement } from 'react';
+import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SiteZone } from '@/core/siteZones';
 import { BODY_VIEWS, ZONE_GEOMETRY, type BodyView } from '@/design/bodyMap/bodyGeometry';
@@ -13,10 +13,17 @@ interface ZoneMapProps extends Omit<ComponentProps<typeof BodyMap>, 'view' | 'si
   subtitle: string;
   /** The map opens on this zone's view, and turns to it whenever it changes. */
   focusedZone: SiteZone | null;
+  legend?: ReactNode;
 }
 
 /** The body map under a heading with the front and back switch. */
-export function ZoneMap({ title, subtitle, focusedZone, ...map }: ZoneMapProps): ReactElement {
+export function ZoneMap({
+  title,
+  subtitle,
+  focusedZone,
+  legend,
+  ...map
+}: ZoneMapProps): ReactElement {
   const { t } = useI18n();
   const [view, setView] = useBodyView(focusedZone);
   return (
@@ -44,6 +51,7 @@ export function ZoneMap({ title, subtitle, focusedZone, ...map }: ZoneMapProps):
         view={view}
         sideLabels={{ left: t('doses.map.left'), right: t('doses.map.right') }}
       />
+      {legend}
     </Column>
   );
 }

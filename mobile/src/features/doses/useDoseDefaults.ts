@@ -48,7 +48,8 @@ export function useDoseDefaults({ form, compounds, pinnedFields }: DoseDefaultsO
     const defaults = readDoseDefaults(database, { ...fields, compound, link });
     if (!pinned.has('link')) form.setValue('link', defaults.link, options);
     if (!pinned.has('vialId')) form.setValue('vialId', defaults.vialId, options);
-    if (!pinned.has('amount') && !pinned.has('unit')) {
+    const replacesAmount = defaults.amount !== null || isNewCompound;
+    if (replacesAmount && !pinned.has('amount') && !pinned.has('unit')) {
       form.setValue('amount', formatAmountField(i18n, defaults.amount), options);
       form.setValue('unit', defaults.unit, options);
     }
@@ -71,8 +72,11 @@ export function useDoseDefaults({ form, compounds, pinnedFields }: DoseDefaultsO
     () =>
       form.subscribe({
         formState: { values: true },
-        // A control's change has this type, and `setValue` has none.
-        callback: ({ name, type }) => type === 'change' && name && handleUserChange(name),
+        callback: ({ name, type }) => {
+          // Only a control's change has this type. A `setValue` inside the notification would
+          // reach later subscribers before it, and they would keep the older values.
+          if (type === 'change' && name) queueMicrotask(() => handleUserChange(name));
+        },
       }),
     [form],
   );
