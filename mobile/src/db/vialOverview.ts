@@ -1,10 +1,16 @@
 import type { LocalDate } from '@/core/calendar';
+import type { DoseAmount } from '@/core/doseUnits';
 import type { TrackedSchedule } from '@/core/dueDoses';
 import type { Compound, Vial } from '@/core/model';
-import type { DoseAmount } from '@/core/doseUnits';
-import type { VialUsage } from '@/core/vialRemainder';
+import {
+  calculateVialRemainder,
+  findDefaultVial,
+  isVialEmpty,
+  type VialUsage,
+} from '@/core/vialRemainder';
 import { findCompound } from './compounds';
 import type { Database } from './database';
+import { findLatestDose } from './doseLogs';
 import { listTrackedSchedules } from './dueDoses';
 import { findVial, listFinishedVials, listOpenVials, listVialUsages } from './vials';
 
@@ -13,6 +19,8 @@ export interface CompoundVialList {
   finishedVials: Vial[];
   /** Whether finished vials exist beyond `finishedLimit`. */
   hasOlderVials: boolean;
+  /** The vial that the next doses come from, or `null` when no open vial has anything left. */
+  vialInUseId: string | null;
   schedules: TrackedSchedule[];
 }
 
@@ -20,14 +28,11 @@ export interface VialEditorData {
   compound: Compound;
   /** `null` for a new vial. */
   vial: Vial | null;
-  /** The compound's most recently opened vial, which prefills a new one. */
+  /** The compound's latest vial, which prefills a new one. */
   previousVial: Vial | null;
   doseTotals: DoseAmount[];
+  /** Empty while the next doses come from another vial. */
   schedules: TrackedSchedule[];
-}
-
-function listCompoundTrackedSchedules(database: Database, compoundId: string, today: LocalDate) {
-  return listTrackedSchedules(database, today).filter(({ compound }) => compound.id === compoundId);
 }
 
 export function readCompoundVials(
@@ -35,12 +40,22 @@ export function readCompoundVials(
   query: { compoundId: string; today: LocalDate; finishedLimit: number },
 ): CompoundVialList {
   const { compoundId, today, finishedLimit } = query;
+  const openVials = listVialUsages(database, listOpenVials(database, compoundId));
   const finishedVials = listFinishedVials(database, compoundId, finishedLimit + 1);
+  const vialInUse = findDefaultVial(
+    openVials.filter(
+      ({ vial, doseTotals }) => !isVialEmpty(calculateVialRemainder(vial, doseTotals)),
+    ),
+    { date: today, previousDose: findLatestDose(database, compoundId) },
+  );
   return {
-    openVials: listVialUsages(database, listOpenVials(database, compoundId)),
+    openVials,
     finishedVials: finishedVials.slice(0, finishedLimit),
     hasOlderVials: finishedVials.length > finishedLimit,
-    schedules: listCompoundTrackedSchedules(database, compoundId, today),
+    vialInUseId: vialInUse?.id ?? null,
+    schedules: listTrackedSchedules(database, today).filter(
+      ({ compound }) => compound.id === compoundId,
+    ),
   };
 }
 
@@ -50,14 +65,7 @@ export function readNewVialData(
   compoundId: string,
   today: LocalDate,
 ): VialEditorData | null {
-  const compound = findCompound(database, compoundId);
-  if (compound === null) return null;
-  const [previousVial = null] = [
-    ...listOpenVials(database, compoundId),
-    ...listFinishedVials(database, compoundId, 1),
-  ].sort((first, second) => second.openedOn.localeCompare(first.openedOn));
-  const schedules = listCompoundTrackedSchedules(database, compoundId, today);
-  return { compound, vial: null, previousVial, doseTotals: [], schedules };
+  return readEditorData(database, { compoundId, vial: null, today });
 }
 
 /** `null` when the vial does not exist. */
@@ -67,8 +75,23 @@ export function readVialData(
   today: LocalDate,
 ): VialEditorData | null {
   const vial = findVial(database, vialId);
-  const data = vial && readNewVialData(database, vial.compoundId, today);
-  if (vial === null || data === null) return null;
-  const doseTotals = listVialUsages(database, [vial]).flatMap((usage) => usage.doseTotals);
-  return { ...data, vial, doseTotals };
+  return vial && readEditorData(database, { compoundId: vial.compoundId, vial, today });
+}
+
+function readEditorData(
+  database: Database,
+  { compoundId, vial, today }: { compoundId: string; vial: Vial | null; today: LocalDate },
+): VialEditorData | null {
+  const compound = findCompound(database, compoundId);
+  if (compound === null) return null;
+  const list = readCompoundVials(database, { compoundId, today, finishedLimit: 1 });
+  const [usage] = vial ? listVialUsages(database, [vial]) : [];
+  const isNextInUse = list.vialInUseId === null || list.vialInUseId === vial?.id;
+  return {
+    compound,
+    vial,
+    previousVial: list.openVials[0]?.vial ?? list.finishedVials[0] ?? null,
+    doseTotals: usage?.doseTotals ?? [],
+    schedules: isNextInUse ? list.schedules : [],
+  };
 }

@@ -41,7 +41,7 @@ export function CompoundVials({ compound }: { compound: Compound }): ReactElemen
         )}
       </SectionHeading>
       <QueryContent query={query}>
-        {({ openVials, finishedVials, hasOlderVials, schedules }) =>
+        {({ openVials, finishedVials, hasOlderVials, vialInUseId, schedules }) =>
           openVials.length + finishedVials.length === 0 ? (
             <Card>
               <Row>
@@ -58,7 +58,7 @@ export function CompoundVials({ compound }: { compound: Compound }): ReactElemen
                   key={usage.vial.id}
                   usage={usage}
                   category={compound.category}
-                  schedules={schedules}
+                  schedules={usage.vial.id === vialInUseId ? schedules : []}
                 />
               ))}
               {finishedVials.map((vial) => (

@@ -1,7 +1,7 @@
-import PillBottle from 'lucide-react-native/icons/pill-bottle';
+import Milk from 'lucide-react-native/icons/milk';
 import type { ComponentProps, ReactElement } from 'react';
 import { IconTile } from '@/design/IconTile';
 
 export function VialIcon(props: Omit<ComponentProps<typeof IconTile>, 'icon'>): ReactElement {
-  return <IconTile icon={PillBottle} {...props} />;
+  return <IconTile icon={Milk} {...props} />;
 }

@@ -31,19 +31,18 @@ export type VialValues = Omit<Vial, 'id' | 'compoundId'>;
 
 export function createVialSchema(i18n: I18n): z.ZodType<VialValues, z.ZodTypeDef, VialFields> {
   const { t, formatNumber } = i18n;
+  const sharedFields = z.object({
+    amount: createAmountSchema(i18n),
+    unit: z.enum(VIAL_CONTENT_UNITS),
+    openedOn: createPastDateSchema(i18n),
+    finished: z.boolean(),
+  });
+  const optionalVolume = createOptionalDecimalSchema(i18n, (value) => validateAmount(i18n, value));
   return z
-    .object({
-      type: z.enum(VIAL_TYPES),
-      amount: createAmountSchema(i18n),
-      unit: z.enum(VIAL_CONTENT_UNITS),
-      volumeMl: createOptionalDecimalSchema(i18n, (value) => validateAmount(i18n, value)),
-      openedOn: createPastDateSchema(i18n),
-      finished: z.boolean(),
-    })
-    .refine(({ type, volumeMl }) => type === 'powder' || volumeMl !== null, {
-      path: ['volumeMl'],
-      message: t('common.validation.numberRequired'),
-    })
+    .discriminatedUnion('type', [
+      sharedFields.extend({ type: z.literal('powder'), volumeMl: optionalVolume }),
+      sharedFields.extend({ type: z.literal('premixed'), volumeMl: createAmountSchema(i18n) }),
+    ])
     .refine((fields) => calculateContent(fields) <= MAX_AMOUNT, {
       path: ['amount'],
       message: t('vials.fields.contentTooLarge', { max: formatNumber(MAX_AMOUNT) }),
