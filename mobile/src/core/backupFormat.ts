@@ -4,6 +4,7 @@ import { ROTATION_DAYS_RANGE } from './limits';
 import {
   defineIntegerRange,
   recordedDateTimeSchema,
+  type LogbookRow,
   type LogbookTables,
   type TableName,
 } from './logbook';
@@ -46,6 +47,12 @@ export interface BackupDocument {
   tables: LogbookTables;
 }
 
+/** Every field that validation can name. */
+export type BackupField =
+  | Exclude<keyof BackupDocument, 'format'>
+  | keyof BackupSettings
+  | { [Name in TableName]: keyof LogbookRow<Name> }[TableName];
+
 export type FieldFault = 'missing' | 'invalid' | 'duplicate' | 'unknownReference';
 
 /** Why a file cannot be restored. */
@@ -64,7 +71,7 @@ export type BackupProblem =
     }
   | { kind: 'unsafeEntryName'; entryName: string }
   | { kind: 'limitExceeded'; limit: BackupLimit }
-  | { kind: 'invalidHeader'; field: string }
+  | { kind: 'invalidHeader'; field: BackupField }
   | { kind: 'missingTable'; tableName: TableName }
   | { kind: 'invalidRow'; tableName: TableName; rowNumber: number }
   | {
@@ -72,7 +79,7 @@ export type BackupProblem =
       tableName: TableName;
       /** Counted from 1. */
       rowNumber: number;
-      field: string;
+      field: BackupField;
       fault: FieldFault;
     };
 

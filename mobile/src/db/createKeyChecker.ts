@@ -1,10 +1,11 @@
 import { getTableColumns } from 'drizzle-orm';
 import { getTableConfig, type SQLiteTable } from 'drizzle-orm/sqlite-core';
+import type { BackupField } from '@/core/backupFormat';
 import type { TableName, UntypedRow } from '@/core/logbook';
 import { LOGBOOK_TABLES } from './logbookTables';
 
 export interface KeyViolation {
-  field: string;
+  field: BackupField;
   fault: 'duplicate' | 'unknownReference';
 }
 
@@ -49,7 +50,7 @@ export function createKeyChecker(): (tableName: TableName) => FindKeyViolation {
 }
 
 /** The field names of each unique column and unique index. */
-function listUniqueKeys(table: SQLiteTable): string[][] {
+function listUniqueKeys(table: SQLiteTable): BackupField[][] {
   const { columns, indexes } = getTableConfig(table);
   return [
     ...columns.filter((column) => column.isUnique).map((column) => [column]),
@@ -57,8 +58,8 @@ function listUniqueKeys(table: SQLiteTable): string[][] {
   ].map((keyColumns) => keyColumns.map((column) => getFieldName(table, column)));
 }
 
-function getFieldName(table: SQLiteTable, column: unknown): string {
+function getFieldName(table: SQLiteTable, column: unknown): BackupField {
   const entry = Object.entries(getTableColumns(table)).find(([, value]) => value === column);
   if (!entry) throw new Error(`A key of "${getTableConfig(table).name}" is not a plain column`);
-  return entry[0];
+  return entry[0] as BackupField;
 }

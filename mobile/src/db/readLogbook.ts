@@ -4,6 +4,7 @@ import {
   PAGE_ROW_COUNT,
   TABLE_NAMES,
   type Logbook,
+  type TableName,
   type UntypedRow,
 } from '@/core/logbook';
 import type { ReportProgress } from '@/core/progress';
@@ -30,6 +31,14 @@ export async function readLogbook(
   do step = repeatedPages.next();
   while (!step.done);
   return step.value;
+}
+
+export function countTableRows(database: Database): Record<TableName, number> {
+  const rowCounts = {} as Record<TableName, number>;
+  for (const name of TABLE_NAMES) {
+    rowCounts[name] = readNumber(database, sql`SELECT count(*) FROM ${LOGBOOK_TABLES[name]}`);
+  }
+  return rowCounts;
 }
 
 /** Yields the completed fraction after each page. */

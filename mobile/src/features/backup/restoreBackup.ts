@@ -16,7 +16,7 @@ type RestoreServices = Pick<Services, 'database' | 'photos' | 'createId'>;
  *
  * The photos are first copied to file names that the current logbook does not use; then one
  * transaction swaps the rows. Wherever the process is killed, every row therefore has its own
- * photo. `deleteUnreferencedFiles` removes the other logbook's files afterwards.
+ * photo. `deleteOrphanedPhotos` removes the other logbook's files afterwards.
  */
 export async function restoreBackup(
   services: RestoreServices,

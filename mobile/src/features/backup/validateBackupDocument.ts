@@ -6,6 +6,7 @@ import {
   BackupError,
   backupSettingsSchema,
   type BackupDocument,
+  type BackupField,
 } from '@/core/backupFormat';
 import {
   countRows,
@@ -51,7 +52,8 @@ export async function validateBackupDocument(
 function parseEnvelope(json: unknown): z.infer<typeof envelopeSchema> {
   const result = envelopeSchema.safeParse(json);
   if (result.success) return result.data;
-  throw new BackupError({ kind: 'invalidHeader', field: String(result.error.issues[0]?.path.at(-1)) });
+  const field = result.error.issues[0]?.path.at(-1) as BackupField;
+  throw new BackupError({ kind: 'invalidHeader', field });
 }
 
 function parseTableArrays(values: Record<string, unknown>): UncheckedTables {
@@ -95,9 +97,8 @@ function parseRow(value: unknown, tableName: TableName, rowNumber: number): Unty
   const result = ROW_SCHEMAS[tableName].safeParse(value);
   if (result.success) return result.data;
   const [issue] = result.error.issues;
-  const field = issue?.path[0];
-  if (typeof field !== 'string')
-    throw new BackupError({ kind: 'invalidRow', tableName, rowNumber });
+  const field = issue?.path[0] as BackupField | undefined;
+  if (field === undefined) throw new BackupError({ kind: 'invalidRow', tableName, rowNumber });
   const isMissing =
     issue?.code === 'invalid_type' && ['undefined', 'null'].includes(issue.received);
   const fault = isMissing ? 'missing' : 'invalid';

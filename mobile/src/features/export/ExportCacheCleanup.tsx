@@ -1,3 +1,23 @@
+import { useEffect } from 'react';
+import { logError } from '../common/logError';
+import { useServices } from '../common/useServices';
+import { deleteOrphanedPhotos } from '../backup/deleteOrphanedPhotos';
+
+/**
+ * Deletes the files that the previous session left behind. A shared file is kept until then,
+ * because the receiving app may still be reading it.
+ */
 export function ExportCacheCleanup(): null {
+  const services = useServices();
+
+  useEffect(() => {
+    deleteOrphanedPhotos(services);
+    try {
+      services.fileExchange.clearCache();
+    } catch (error) {
+      logError(error);
+    }
+  }, [services]);
+
   return null;
 }

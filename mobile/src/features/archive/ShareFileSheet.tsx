@@ -1,0 +1,70 @@
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import type { ReactElement } from 'react';
+import type { ReportProgress } from '@/core/progress';
+import { Notice } from '@/design/Notice';
+import { useI18n } from '@/i18n/useI18n';
+import { ConfirmSheet } from '../common/ConfirmSheet';
+import { useServices } from '../common/useServices';
+import { TaskProgress } from './TaskProgress';
+import { useProgressTask } from './useProgressTask';
+
+interface ShareFileSheetProps {
+  isVisible: boolean;
+  title: string;
+  message: string;
+  actionLabel: string;
+  progressLabel: string;
+  /** Writes a file into the export cache and returns its name. */
+  writeFile: (reportProgress: ReportProgress) => Promise<string>;
+  /** Returns the message for an error that has its own, or `null`. */
+  describeError?: (error: unknown) => string | null;
+  onShared?: () => void;
+  onClose: () => void;
+}
+
+/** Explains a file, writes it with progress, and hands it to the system's share sheet. */
+export function ShareFileSheet({
+  actionLabel,
+  progressLabel,
+  writeFile,
+  describeError,
+  onShared,
+  onClose,
+  ...sheet
+}: ShareFileSheetProps): ReactElement {
+  const { t } = useI18n();
+  const { fileExchange } = useServices();
+  const { state, start, reset } = useProgressTask();
+
+  async function writeAndShare(reportProgress: ReportProgress): Promise<void> {
+    const fileName = await writeFile(reportProgress);
+    await reportProgress(1);
+    // This sheet stays open meanwhile: on iOS, closing a modal closes the share sheet above it.
+    await fileExchange.shareExport(fileName);
+    onShared?.();
+    onClose();
+  }
+
+  return (
+    <ConfirmSheet
+      {...sheet}
+      confirmLabel={state.status === 'failed' ? t('common.retry') : actionLabel}
+      isConfirmDisabled={state.status === 'running'}
+      onConfirm={() => start(writeAndShare)}
+      onClose={() => {
+        reset();
+        onClose();
+      }}
+    >
+      {state.status === 'idle' && (
+        <Notice tone="neutral" icon={LockOpen} message={t('backup.unencryptedNote')} />
+      )}
+      {state.status === 'running' && (
+        <TaskProgress label={progressLabel} fraction={state.fraction ?? 0} />
+      )}
+      {state.status === 'failed' && (
+        <Notice tone="error" message={describeError?.(state.error) ?? t('backup.writeFailed')} />
+      )}
+    </ConfirmSheet>
+  );
+}

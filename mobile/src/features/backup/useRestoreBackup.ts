@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import { toLocalDate } from '@/core/calendar';
+import type { ReportProgress } from '@/core/progress';
+import { useI18n } from '@/i18n/useI18n';
+import { useNotifyLogbookChanged } from '../common/logbookChanges';
+import { logError } from '../common/logError';
+import { useShowToast } from '../common/toasts';
+import { useServices } from '../common/useServices';
+import { useRequestReminderPermission } from '../reminders/useReminderPermission';
+import { deleteOrphanedPhotos } from './deleteOrphanedPhotos';
+import type { ValidBackup } from './inspectBackup';
+import { restoreBackup } from './restoreBackup';
+
+/** Returns the function that restores a backup and opens Today. It rejects if nothing changed. */
+export function useRestoreBackup(): (
+  backup: ValidBackup,
+  reportProgress: ReportProgress,
+) => Promise<void> {
+  const { t } = useI18n();
+  const services = useServices();
+  const notifyLogbookChanged = useNotifyLogbookChanged();
+  const requestReminderPermission = useRequestReminderPermission();
+  const showToast = useShowToast();
+
+  return async (backup, reportProgress) => {
+    await restoreBackup(services, backup, toLocalDate(new Date()), reportProgress);
+    deleteOrphanedPhotos(services);
+    notifyLogbookChanged();
+    services.playSaveHaptic().catch(logError);
+    showToast({ message: t('backup.restore.done') });
+    if (router.canDismiss()) router.dismissAll();
+    router.replace('/');
+    // A new phone has not been asked yet, and would otherwise stay silent.
+    const { schedules } = backup.document.tables;
+    if (schedules.some(({ active, remindersOn }) => active && remindersOn)) {
+      await requestReminderPermission();
+    }
+  };
+}
