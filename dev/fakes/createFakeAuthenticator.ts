@@ -16,7 +16,6 @@ export function createFakeAuthenticator(): FakeAuthenticator {
     promptResult: 'success',
     promptCount: 0,
 
-    canAuthenticate: async () => fake.hasPasscode,
     async authenticate() {
       if (!fake.hasPasscode) return 'unavailable';
       if (pendingResolvers.length === 0) fake.promptCount += 1;

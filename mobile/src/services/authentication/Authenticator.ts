@@ -2,8 +2,6 @@
 export type AuthenticationResult = 'success' | 'cancelled' | 'failed' | 'unavailable';
 
 export interface Authenticator {
-  /** True when the device has a passcode, with or without biometrics. */
-  canAuthenticate(): Promise<boolean>;
   /** Prompts for biometrics with the passcode as fallback. Concurrent calls share one prompt. */
   authenticate(promptMessage: string): Promise<AuthenticationResult>;
 }

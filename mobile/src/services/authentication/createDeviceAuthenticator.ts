@@ -16,7 +16,6 @@ export function createDeviceAuthenticator(): Authenticator {
   let openPrompt: Promise<AuthenticationResult> | null = null;
 
   return {
-    canAuthenticate,
     authenticate(promptMessage) {
       openPrompt ??= showPrompt(promptMessage)
         // Android rejects when it has no activity to show the prompt on.
@@ -30,7 +29,7 @@ export function createDeviceAuthenticator(): Authenticator {
 }
 
 /** `isEnrolledAsync` would cover biometrics only. */
-async function canAuthenticate(): Promise<boolean> {
+async function hasPasscode(): Promise<boolean> {
   return (await getEnrolledLevelAsync()) !== SecurityLevel.NONE;
 }
 
@@ -40,5 +39,5 @@ async function showPrompt(promptMessage: string): Promise<AuthenticationResult> 
   if (CANCELLATION_ERRORS.includes(result.error)) return 'cancelled';
   // `unavailable` opens the lock, so it needs the security level as proof: the error codes for
   // "no passcode" also occur when only the biometrics are missing.
-  return (await canAuthenticate()) ? 'failed' : 'unavailable';
+  return (await hasPasscode()) ? 'failed' : 'unavailable';
 }
