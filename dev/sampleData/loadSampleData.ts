@@ -1,5 +1,6 @@
 import { toLocalDate, toRecordedDateTime } from '@/core/calendar';
 import { runTransaction, type Database } from '@/db/database';
+import { deleteLogbookRows } from '@/db/replaceLogbook';
 import { insertRows } from '@/db/rows';
 import * as schema from '@/db/schema';
 import { updateSettings } from '@/db/settings';
@@ -33,22 +34,6 @@ export function loadSampleData(
       tracksMorningErection: scenario !== 'hrt',
     });
   });
-}
-
-function deleteLogbookRows(database: Database): void {
-  // Deleting the compounds cascades to vials, schedules and titration steps.
-  const tables = [
-    schema.doseLogs,
-    schema.compounds,
-    schema.checkIns,
-    schema.weightEntries,
-    schema.healthImports,
-    schema.healthExports,
-    schema.labResults,
-    schema.progressPhotos,
-    schema.insights,
-  ];
-  tables.forEach((table) => database.delete(table).run());
 }
 
 function insertLogbook(database: Database, logbook: SampleLogbook): void {

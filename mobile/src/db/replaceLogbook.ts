@@ -39,7 +39,7 @@ export function purgeDeletedContent(database: Database): void {
   database.all(sql`PRAGMA wal_checkpoint(TRUNCATE)`);
 }
 
-function deleteLogbookRows(database: Database): void {
+export function deleteLogbookRows(database: Database): void {
   for (const tableName of [...TABLE_NAMES].reverse()) {
     database.delete(LOGBOOK_TABLES[tableName]).run();
   }
