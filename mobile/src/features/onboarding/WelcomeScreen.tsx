@@ -105,5 +105,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopRightRadius: SHEET_RADIUS,
     backgroundColor: colors.surface,
   },
-  footer: { padding: spacing.lg, paddingTop: spacing.md, backgroundColor: colors.surface },
+  // The overlap keeps the gradient from showing through a fractional pixel above the footer.
+  footer: {
+    marginTop: -1,
+    padding: spacing.lg,
+    paddingTop: spacing.md,
+    backgroundColor: colors.surface,
+  },
 }));

@@ -17,12 +17,15 @@ import { WeekdayPicker } from './WeekdayPicker';
 interface RecurrenceCardProps {
   unit: DoseUnit;
   hasSteps: boolean;
+  /** A date with its year needs a row of its own. Changing this closes the field's open picker. */
+  showsStartYear: boolean;
   onRemindersEnabled: () => void;
 }
 
 export function RecurrenceCard({
   unit,
   hasSteps,
+  showsStartYear,
   onRemindersEnabled,
 }: RecurrenceCardProps): ReactElement {
   const { t } = useI18n();
@@ -33,6 +36,21 @@ export function RecurrenceCard({
     remindersOn.onChange(isOn);
     if (isOn) onRemindersEnabled();
   }
+
+  const amountField = (
+    <FormDecimalField
+      key="amount"
+      name="amount"
+      label={t(hasSteps ? 'schedules.fields.startingAmount' : 'schedules.fields.amount')}
+      suffix={t(`common.units.${unit}`)}
+    />
+  );
+  const timeField = (
+    <FormTimeField key="time" name="timeOfDay" label={t('schedules.fields.time')} />
+  );
+  const startField = (
+    <FormDateField key="start" name="startDate" label={t('schedules.fields.startDate')} />
+  );
 
   return (
     <Card>
@@ -52,14 +70,9 @@ export function RecurrenceCard({
         />
       )}
       <FieldRow>
-        <FormDecimalField
-          name="amount"
-          label={t(hasSteps ? 'schedules.fields.startingAmount' : 'schedules.fields.amount')}
-          suffix={t(`common.units.${unit}`)}
-        />
-        <FormTimeField name="timeOfDay" label={t('schedules.fields.time')} />
-        <FormDateField name="startDate" label={t('schedules.fields.startDate')} />
+        {showsStartYear ? [amountField, timeField] : [amountField, timeField, startField]}
       </FieldRow>
+      {showsStartYear && startField}
       <View style={styles.switch}>
         <SwitchRow
           title={t('schedules.fields.reminders')}

@@ -45,10 +45,12 @@ export function SchedulePreview({
       <Column gap="sm" role="list">
         {doses.map((dose) => (
           <Row key={dose.date} gap="sm" role="listitem" accessible wrap>
-            <Text style={styles.date}>
-              {formatDay(dose.date, toLocalDate(now), 'shortWithWeekday')}
-              <Text variant="caption" color="secondaryText" style={styles.time}>{` ${time}`}</Text>
-            </Text>
+            <Row gap="sm" align="baseline" wrap style={styles.date}>
+              <Text>{formatDay(dose.date, toLocalDate(now), 'shortWithWeekday')}</Text>
+              <Text variant="caption" color="secondaryText">
+                {time}
+              </Text>
+            </Row>
             {dose.isNewStep && <Pill label={t('schedules.preview.newStep')} />}
             {dose.amount !== null && (
               <Text variant="bodyStrong">{formatAmount(dose.amount, unit)}</Text>
@@ -76,7 +78,5 @@ function EmptyPreview({ hint }: { hint: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  date: { flexGrow: 1 },
-  // On Android a nested line height replaces the outer one.
-  time: { lineHeight: undefined },
+  date: { flexGrow: 1, flexShrink: 1 },
 });

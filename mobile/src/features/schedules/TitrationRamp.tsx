@@ -1,5 +1,6 @@
 import { useRef, type ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { countDaysBetween, type LocalDate } from '@/core/calendar';
 import type { DoseUnit } from '@/core/model';
 import type { TitrationStage } from '@/core/titration';
 import { Text } from '@/design/Text';
@@ -10,8 +11,11 @@ import { useToday } from '../common/clock';
 
 const MIN_BAR_HEIGHT = 26;
 const MAX_BAR_HEIGHT = 58;
-/** Three stages fit a phone; a fourth is cut off, which shows that the ramp scrolls. */
-const MIN_STAGE_WIDTH = 90;
+const MIN_STAGE_WIDTH = 74;
+/** With more stages than this, the dates lose their "from" to leave room. */
+const MAX_WIDE_STAGE_COUNT = 3;
+/** Within half a year of today, a month and day can mean only one date. */
+const YEARLESS_DAY_COUNT = 182;
 
 interface TitrationRampProps {
   stages: TitrationStage[];
@@ -34,9 +38,14 @@ export function TitrationRamp({ stages, unit }: TitrationRampProps): ReactElemen
     return MIN_BAR_HEIGHT + fraction * (MAX_BAR_HEIGHT - MIN_BAR_HEIGHT);
   }
 
-  function scrollToCurrentStage(): void {
-    const currentIndex = stages.findIndex((stage) => stage.isCurrent);
-    const x = Math.max(0, currentIndex - 1) * (stageWidth + spacing.xs);
+  function formatStageDate(date: LocalDate): string {
+    const isNearby = Math.abs(countDaysBetween(today, date)) <= YEARLESS_DAY_COUNT;
+    return formatDate(date, 'short', isNearby ? date : today);
+  }
+
+  function scrollToStage({ nativeEvent }: LayoutChangeEvent): void {
+    // The previous stage stays in view, with half of the one before as a cue to scroll.
+    const x = Math.max(0, nativeEvent.layout.x - stageWidth * 1.5);
     scrollRef.current?.scrollTo({ x, animated: false });
   }
 
@@ -46,19 +55,19 @@ export function TitrationRamp({ stages, unit }: TitrationRampProps): ReactElemen
       horizontal
       focusable
       showsHorizontalScrollIndicator={false}
-      onContentSizeChange={scrollToCurrentStage}
       contentContainerStyle={styles.ramp}
     >
       {stages.map(({ fromDate, amount, isCurrent }) => {
         const texts = {
           amount: formatAmount(amount, unit),
-          date: formatDate(fromDate, 'short', today),
+          date: formatStageDate(fromDate),
         };
         return (
           <View
             key={fromDate}
             accessible
             role="img"
+            onLayout={isCurrent ? scrollToStage : undefined}
             accessibilityLabel={t(
               `schedules.titration.${isCurrent ? 'currentStage' : 'stage'}`,
               texts,
@@ -81,7 +90,9 @@ export function TitrationRamp({ stages, unit }: TitrationRampProps): ReactElemen
               color={isCurrent ? 'text' : 'secondaryText'}
               style={styles.date}
             >
-              {t('schedules.titration.from', texts)}
+              {stages.length > MAX_WIDE_STAGE_COUNT
+                ? texts.date
+                : t('schedules.titration.from', texts)}
             </Text>
           </View>
         );
@@ -100,5 +111,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.accentContainer,
   },
   currentBar: { backgroundColor: colors.accent },
-  date: { paddingHorizontal: spacing.xs },
+  date: { paddingLeft: 10 },
 }));

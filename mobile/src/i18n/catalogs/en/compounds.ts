@@ -25,7 +25,7 @@ export const compounds = {
     title: 'Start from a template',
     groupLabel: 'Template group',
     groups: { glp1: 'GLP-1', trt: 'TRT', hrt: 'HRT', peptide: 'Peptides' },
-    custom: 'Something else',
+    custom: 'Custom',
     hint: 'A template sets the name, category and unit. You enter the dose.',
   },
   detail: {

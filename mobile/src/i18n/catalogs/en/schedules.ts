@@ -40,7 +40,6 @@ export const schedules = {
     stepAmount: 'Step %{number} amount',
     remove: 'Remove step %{number}',
     from: 'from %{date}',
-    current: 'Current',
     stage: '%{amount} from %{date}',
     currentStage: '%{amount} from %{date}, current step',
   },
