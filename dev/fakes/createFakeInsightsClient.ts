@@ -3,8 +3,11 @@ import { INSIGHTS_DAY_COUNT, type InsightsRequest } from '@/core/insightsContrac
 import type { InsightsClient, InsightsFailure } from '@/services/insights/InsightsClient';
 
 export const CANNED_INSIGHT_BODY = [
-  '- **Energy** was highest in the two days after a dose.',
-  '- **Sleep** and **mood** rose and fell together.',
+  '## Check-ins',
+  '- **Energy was higher** in the two days after a dose: 4.1 on average, against 3.2 on other days.',
+  '- **Mood followed sleep**. It was higher the day after a higher sleep score, over 58 pairs of days.',
+  '## Weight',
+  '- **Weight fell** by about {0.4 kg} a week between {date-56} and {date-0}.',
 ].join('\n');
 
 export interface FakeInsightsClient extends InsightsClient {

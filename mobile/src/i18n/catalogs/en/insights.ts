@@ -1,1 +1,84 @@
-export const insights = {} as const;
+export const insights = {
+  summary: {
+    title: 'Your last 90 days',
+    hint: 'See how your doses, check-ins, weight and labs line up.',
+    doses: 'Doses',
+    checkIns: 'Check-ins',
+    weights: 'Weights',
+    labs: 'Labs',
+    countLabel: '%{name}: %{total}',
+  },
+  generate: 'Generate insights',
+  generating: 'Looking for patterns…',
+  generatingHint: 'This takes up to 30 seconds.',
+  generated: 'Your new insight is ready',
+  whatIsSent: 'What is sent',
+  offline: {
+    title: 'Needs connection',
+    message: 'Go online to generate a new insight. Saved ones stay readable.',
+  },
+  unavailable: {
+    title: 'Not available in this version',
+    message: 'This copy of Cadra isn’t connected to an insights server.',
+  },
+  failure: {
+    timeout: 'That took too long',
+    network: 'The server couldn’t be reached',
+    refused: 'No insight this time',
+    retryMessage: 'Nothing was saved. Please try again.',
+    dailyLimit: 'That’s all for today',
+    dailyLimitMessage: 'You can generate %{limit} insights a day. Try again after %{time}.',
+    unsaved: 'Your insight isn’t saved yet',
+    unsavedMessage: 'Free up some storage, then try again. It won’t be generated twice.',
+  },
+  readiness: {
+    title: 'Not enough data yet',
+    hint: 'Any one of these, within 90 days, is enough.',
+    progress: '%{done} of %{required}',
+    checkIns: { title: 'Check in', hint: 'Daily scores show patterns around your doses' },
+    weights: { title: 'Log your weight', hint: 'Spread over at least a week' },
+    labs: { title: 'Add a lab result', hint: 'The same marker on two dates' },
+  },
+  empty: {
+    title: 'No insights yet',
+    hint: 'Each one you generate is kept here, on your phone.',
+  },
+  listTitle: 'Your insights',
+  card: {
+    period: '%{fromDate} – %{toDate}',
+    footer: 'Not medical advice. AI-worded correlations in your own logbook, not causes.',
+    delete: 'Delete the insight from %{date}',
+    deleted: 'Insight deleted',
+  },
+  consent: {
+    title: 'Send your data for insights?',
+    message:
+      'Data leaves your phone only when you generate an insight. You can withdraw your consent in Settings.',
+    agree: 'Agree',
+    agreeAndGenerate: 'Agree and generate',
+    decline: 'Not now',
+    sent: {
+      title: 'Sent',
+      text: 'The last 90 days of doses taken, check-in scores, weights and lab values, with the names of built-in compounds and markers. Also your language, and a random code that counts your daily limit.',
+    },
+    withheld: {
+      title: 'Never sent',
+      text: 'Dates, times, notes, photos, injection sites, or any name or unit that you typed.',
+    },
+    recipients: {
+      title: 'Who receives it',
+      text: 'Cadra’s server looks for patterns and passes only its findings, with the compounds and numbers in them, to an AI model provider that words them. The server keeps your daily count, but not your data or your internet address.',
+    },
+    previewTitle: 'The exact data',
+    previewHint: 'Days count back from today, which is 0.',
+    omittedEntries: { one: '… %{count} more entry', other: '… %{count} more entries' },
+    showAll: 'Show all',
+    showLess: 'Show less',
+  },
+  setting: {
+    title: 'Share data for insights',
+    granted: 'Only when you generate one. Agreed on %{date}.',
+    notGranted: 'Nothing leaves your phone',
+    withdrawn: 'Consent withdrawn. Your saved insights stay.',
+  },
+} as const;

@@ -1,0 +1,17 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { buildInsightsPayload, type InsightsPayload } from '@/core/insightsPayload';
+import { readInsightRecords } from '@/db/insightRecords';
+import { useI18n } from '@/i18n/useI18n';
+import { useToday } from '../common/clock';
+import { useLogbookQuery } from '../common/logbookQueries';
+import { getMarkerName } from '../labs/getMarkerName';
+
+export function useInsightsPayload(): UseQueryResult<InsightsPayload> {
+  const { t, language } = useI18n();
+  const today = useToday();
+  return useLogbookQuery(['insightsPayload', today, language], (database) =>
+    buildInsightsPayload(readInsightRecords(database, today), today, (marker) =>
+      getMarkerName(t, marker),
+    ),
+  );
+}
