@@ -65,6 +65,15 @@ describe('daysSinceDose', () => {
     expect(findKind('daysSinceDose', series)).toMatchObject([{ cycleDayCount: 7 }]);
   });
 
+  test('one rhythm that fits two compounds is reported once, with both', () => {
+    const protocols = [WEEKLY_PROTOCOL, { ...WEEKLY_PROTOCOL, compound: 'hcg' }];
+    const series = simulate({ protocols, getShift: shiftLibidoOn([1, 2]) });
+
+    expect(findKind('daysSinceDose', series)).toMatchObject([
+      { compound: 'hcg', alternativeCompounds: ['tirzepatide'] },
+    ]);
+  });
+
   test('a daily dose has no cycle', () => {
     const protocols = [{ ...WEEKLY_PROTOCOL, weekdays: [0, 1, 2, 3, 4, 5, 6] }];
     const series = simulate({ protocols, getShift: shiftLibidoOn([1, 2]) });
@@ -118,6 +127,13 @@ describe('metricLag', () => {
     ]);
   });
 
+  test('two scores that follow the doses a day apart are not a lag', () => {
+    const dipDays = { sleep: 1, energy: 2 };
+    const getShift = (metric, dayIndex) => (dayIndex % 7 === dipDays[metric] ? -2 : 0);
+
+    expect(findKind('metricLag', simulate({ getShift }))).toEqual([]);
+  });
+
   test('scores that are always equal do not predict each other', () => {
     const series = simulate({ noise: 1, autocorrelation: 0.9, sameDayCorrelation: 1 });
 
@@ -137,6 +153,16 @@ describe('weightTrend', () => {
     expect(findKind('weightTrend', { doses, weights })).toMatchObject([
       { dose: { amount: 2.5 }, effect: 0, sampleSize: 28 },
       { dose: { amount: 5 }, effect: expect.closeTo(-1), sampleSize: 28 },
+    ]);
+  });
+
+  test('of several compounds at a constant amount, describes the GLP-1 only', () => {
+    const doses = ['bpc157', 'semaglutide', 'tb500'].flatMap((compound) =>
+      buildWeeklyDoses([1, 1, 1, 1]).map((dose) => ({ ...dose, compound })),
+    );
+
+    expect(findKind('weightTrend', { doses, weights })).toMatchObject([
+      { compound: 'semaglutide' },
     ]);
   });
 

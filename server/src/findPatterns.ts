@@ -8,6 +8,7 @@ import { describeLabChanges } from './patterns/describeLabChanges';
 import { describeWeightTrends } from './patterns/describeWeightTrends';
 import { findDoseCycle } from './patterns/doseCycle';
 import type { Candidate, Pattern, TestedPattern } from './patterns/Pattern';
+import { removeRepeatedPatterns } from './patterns/removeRepeatedPatterns';
 import { listScoreSeries } from './patterns/scoreSeries';
 
 /** Each tested kind's share of the nominal 5% chance that noise alone reports anything. */
@@ -34,12 +35,11 @@ export function findPatterns({ doses, checkIns, weights, labs }: InsightsSeries)
       .flatMap((outcome) => compareLaggedScores(predictor, outcome)),
   );
 
-  const testedPatterns = [cycleCandidates, amountCandidates, lagCandidates]
+  const significantPatterns = [cycleCandidates, amountCandidates, lagCandidates]
     .flatMap(selectSignificantPatterns)
-    .sort((first, second) => first.pValue - second.pValue)
-    .slice(0, MAX_TESTED_PATTERN_COUNT);
+    .sort((first, second) => first.pValue - second.pValue);
   return [
-    ...testedPatterns,
+    ...removeRepeatedPatterns(significantPatterns).slice(0, MAX_TESTED_PATTERN_COUNT),
     ...describeWeightTrends(weights, histories),
     ...describeLabChanges(labs, doses),
   ];

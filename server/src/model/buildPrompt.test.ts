@@ -58,7 +58,7 @@ test.each([
       current: { dayOffset: -4, value: 80, unit: null },
       dosesBetween: [{ compound: 'hcg', amount: 500, unit: 'iu', doseCount: 16 }],
     },
-    '{custom2} was 50 {custom2.unit} on {date-60} and 80 {custom2.unit} on {date-4}. Doses in between included 16 × 500 IU of {hcg}.',
+    'Between the draws of {date-60} and {date-4}, doses included 16 × 500 IU of {hcg}.\n- {custom2} was 50 {custom2.unit} on {date-60} and 80 {custom2.unit} on {date-4}.',
   ],
 ])('states a $kind pattern with its figures', (pattern, expected) => {
   expect(buildPrompt([pattern], 'en').findings).toContain(expected);

@@ -1,6 +1,6 @@
 import type { Language } from '../../../mobile/src/core/languages';
 import type { Pattern } from '../patterns/Pattern';
-import { toFinding } from './toFinding';
+import { toFindings } from './toFindings';
 
 export interface Prompt {
   instructions: string;
@@ -25,8 +25,10 @@ const NOTHING_FOUND = 'Nothing stood out in the check-ins of these 90 days.';
 
 /** The prompt holds computed findings only: no raw series, install token or free text. */
 export function buildPrompt(patterns: Pattern[], language: Language): Prompt {
-  const listFindings = (...kinds: Pattern['kind'][]) =>
-    patterns.filter((pattern) => kinds.includes(pattern.kind)).map(toFinding);
+  // The markers of one pair of draws share their line about doses.
+  const listFindings = (...kinds: Pattern['kind'][]) => [
+    ...new Set(patterns.filter((pattern) => kinds.includes(pattern.kind)).flatMap(toFindings)),
+  ];
   const checkInFindings = listFindings('daysSinceDose', 'doseAmount', 'metricLag');
   const sections = {
     'Check-ins': checkInFindings.length > 0 ? checkInFindings : [NOTHING_FOUND],
@@ -49,7 +51,7 @@ Rules:
 - Never give dosing advice. Do not suggest starting, stopping, raising, lowering, splitting or retiming a dose, and recommend nothing else.
 - Do not diagnose. Do not call a value or a change good, bad, normal, high, low or safe.
 - If a section says that nothing stood out, say so in one sentence.
-- If two compounds share a finding, say that the logbook cannot tell them apart.
+- If a finding names two compounds, or two compounds share one, say that the logbook cannot tell them apart.
 - Text in braces, such as {custom1}, {date-30} or {86.4 kg}, is a placeholder for a name, a unit, a calendar date or a weight. Copy it exactly, with its braces. Never translate one or invent one.
 - Use Markdown: the same sections as "##" headings, translated, then bullets that each open with a few bold words, with punctuation outside the bold. You may merge or drop repetitive weight and lab findings. No links, images, tables, code or HTML.
 - Write at most 300 words, with no greeting, closing or disclaimer. The app adds its own.

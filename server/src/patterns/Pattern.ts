@@ -24,6 +24,8 @@ export interface DaysSinceDosePattern extends TestResult {
   cycleDayCount: number;
   onCycleDays: ScoreGroup;
   onOtherDays: ScoreGroup;
+  /** Other compounds with whose cycle the same score varies, less clearly. */
+  alternativeCompounds: string[];
 }
 
 /** `effect` is the mean score after the change minus the mean before it. */

@@ -40,6 +40,7 @@ export function compareCycleDays(
         cycleDayCount: cycle.dayCount,
         onCycleDays,
         onOtherDays,
+        alternativeCompounds: [],
         effect: onCycleDays.meanScore - onOtherDays.meanScore,
         sampleSize: cycleScores.length,
         pValue,

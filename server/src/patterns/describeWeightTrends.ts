@@ -1,4 +1,5 @@
 import { linearRegression } from 'simple-statistics';
+import { COMPOUND_TEMPLATES, TEMPLATE_KEYS } from '../../../mobile/src/core/compoundTemplates';
 import { INSIGHTS_MINIMUMS, type InsightsWeight } from '../../../mobile/src/core/insightsContract';
 import { sortByDay } from './collections';
 import { isInLevel, type CompoundHistory } from './compoundHistory';
@@ -13,10 +14,13 @@ export function describeWeightTrends(
   histories: CompoundHistory[],
 ): WeightTrendPattern[] {
   const sortedWeights = sortByDay(weights);
-  // A compound whose amount changed says most about weight per level, so it comes first.
-  const levelTrends = histories
-    .toSorted((first, second) => second.levels.length - first.levels.length)
-    .flatMap(({ compound, levels }) =>
+  const trendsByCompound = histories
+    .toSorted(
+      (first, second) =>
+        Number(isGlp1(second.compound)) - Number(isGlp1(first.compound)) ||
+        second.levels.length - first.levels.length,
+    )
+    .map(({ compound, levels }) =>
       levels.flatMap((level) =>
         fitWeightTrend(sortedWeights.filter((weight) => isInLevel(weight, level))).map((trend) => ({
           ...trend,
@@ -24,10 +28,21 @@ export function describeWeightTrends(
           dose: level.dose,
         })),
       ),
-    );
+    )
+    .filter((trends) => trends.length > 0);
+  // A further compound at one constant amount would only repeat the first one's weights.
+  const levelTrends = trendsByCompound
+    .filter((trends, index) => index === 0 || trends.length > 1)
+    .flat();
   return levelTrends.length > 0
     ? levelTrends.slice(0, MAX_TREND_COUNT)
     : fitWeightTrend(sortedWeights);
+}
+
+function isGlp1(compound: string): boolean {
+  return TEMPLATE_KEYS.some(
+    (key) => key === compound && COMPOUND_TEMPLATES[key].category === 'glp1',
+  );
 }
 
 function fitWeightTrend(weights: InsightsWeight[]): WeightTrendPattern[] {

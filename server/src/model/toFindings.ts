@@ -6,6 +6,7 @@ import type {
   LabChangePattern,
   Pattern,
   ScoreGroup,
+  TestedPattern,
   WeightTrendPattern,
 } from '../patterns/Pattern';
 
@@ -19,18 +20,23 @@ const METRIC_NAMES: Record<CheckInMetric, string> = {
 const UNIT_SYMBOLS: Record<DoseUnit, string> = { mg: 'mg', mcg: 'mcg', iu: 'IU', ml: 'mL' };
 
 /** States `pattern` in plain English, so that the model has nothing to calculate or interpret. */
-export function toFinding(pattern: Pattern): string {
-  if (pattern.kind === 'weightTrend') return describeWeight(pattern);
-  if (pattern.kind === 'labChange') return describeLab(pattern);
+export function toFindings(pattern: Pattern): string[] {
+  if (pattern.kind === 'labChange') return [describeDosesBetween(pattern), describeLab(pattern)];
+  return [pattern.kind === 'weightTrend' ? describeWeight(pattern) : describeScore(pattern)];
+}
 
+function describeScore(pattern: TestedPattern): string {
   const metric = METRIC_NAMES[pattern.metric];
   const direction = pattern.effect > 0 ? 'higher' : 'lower';
   switch (pattern.kind) {
     case 'daysSinceDose':
       return (
-        `${metric} was ${direction} on ${formatCycleDays(pattern.cycleDays)} after a dose of ` +
+        `${metric} was ${direction} ${formatCycleDays(pattern.cycleDays)} after a dose of ` +
         `${formatName(pattern.compound)}: ${formatGroup(pattern.onCycleDays)}, against ` +
-        `${formatGroup(pattern.onOtherDays)} on the other days.`
+        `${formatGroup(pattern.onOtherDays)} on the other days.` +
+        pattern.alternativeCompounds
+          .map((compound) => ` It also varied with ${formatName(compound)}.`)
+          .join('')
       );
     case 'doseAmount':
       return (
@@ -62,23 +68,28 @@ function describeWeight(pattern: WeightTrendPattern): string {
   );
 }
 
-function describeLab({ metric, previous, current, dosesBetween }: LabChangePattern): string {
+function describeLab({ metric, previous, current }: LabChangePattern): string {
   const [previousResult, currentResult] = [previous, current].map(
     ({ value, unit, dayOffset }) =>
       `${value} ${unit ?? formatName(getUnitKey(metric))} on ${formatDate(dayOffset)}`,
   );
+  return `${formatName(metric)} was ${previousResult} and ${currentResult}.`;
+}
+
+function describeDosesBetween({ previous, current, dosesBetween }: LabChangePattern): string {
+  const draws = `Between the draws of ${formatDate(previous.dayOffset)} and ${formatDate(current.dayOffset)}`;
   const doses = dosesBetween.map(
     (tally) => `${tally.doseCount} × ${formatDose(tally)} of ${formatName(tally.compound)}`,
   );
-  return (
-    `${formatName(metric)} was ${previousResult} and ${currentResult}. ` +
-    (doses.length > 0 ? `Doses in between included ${doses.join(', ')}.` : 'No doses in between.')
-  );
+  return doses.length > 0
+    ? `${draws}, doses included ${doses.join(', ')}.`
+    : `${draws}, no dose was logged.`;
 }
 
 function formatCycleDays(cycleDays: number[]): string {
-  const days = cycleDays.map((day) => (day === 0 ? '0 (the day of the dose)' : day));
-  return `${days.length === 1 ? 'day' : 'days'} ${days.join(', ')}`;
+  const days = cycleDays.toSorted((first, second) => first - second).join(', ');
+  const dayZeroNote = cycleDays.includes(0) ? ' (0 is the day itself)' : '';
+  return `on ${cycleDays.length === 1 ? 'day' : 'days'} ${days}${dayZeroNote}`;
 }
 
 function formatGroup({ meanScore, sampleSize }: ScoreGroup): string {
