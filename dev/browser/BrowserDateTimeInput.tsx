@@ -1,4 +1,5 @@
 import type { CSSProperties, ReactNode } from 'react';
+import { fontFamily } from '@/design/tokens';
 import type { DateTimeInputProps } from '@/services/dateTimeInput/DateTimeInputProps';
 import { formatDateTimeText, parseDateTimeText } from '../fakes/dateTimeText';
 
@@ -37,5 +38,6 @@ const inputStyle: CSSProperties = {
   borderStyle: 'solid',
   borderRadius: 14,
   background: 'transparent',
-  font: '600 18px system-ui',
+  fontFamily: fontFamily.semibold,
+  fontSize: 18,
 };

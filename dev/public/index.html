@@ -24,6 +24,14 @@
         margin: 0 auto;
         overflow: hidden;
       }
+      /* A sheet renders outside #root. */
+      @media (width > 430px) {
+        [aria-modal='true'] div:has(> [role='heading']) {
+          width: 100%;
+          max-width: 430px;
+          align-self: center;
+        }
+      }
     </style>
   </head>
   <body>
