@@ -15,8 +15,6 @@ const MAX_LABEL_FONT_SCALE = 1.2;
 const LABEL_HEIGHT = Math.ceil(typography.micro.lineHeight * MAX_LABEL_FONT_SCALE);
 const MAX_DIGIT_WIDTH = 8;
 const TIME_LABEL_WIDTH = 80;
-/** A time label nearer than this to the left edge starts at the edge. */
-const MIN_CENTERED_LABEL_X = 24;
 
 export function ChartLabel(props: TextProps): ReactElement {
   return (
@@ -60,7 +58,8 @@ export function TimeAxis({ ticks }: { ticks: AxisTick[] }): ReactElement {
   return (
     <View style={styles.timeAxis}>
       {ticks.map(({ label, offset }) => {
-        const isCentered = offset >= MIN_CENTERED_LABEL_X;
+        // A label that would cross the left edge starts at the edge.
+        const isCentered = offset >= estimateLabelWidth(label) / 2 + spacing.xs;
         return (
           <ChartLabel
             key={offset}

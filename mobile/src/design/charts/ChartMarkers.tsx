@@ -10,7 +10,7 @@ export interface PointDescription {
   date: string;
 }
 
-const MARKER_SIZE = 13;
+const MARKER_SIZE = 14;
 
 export function ChartMarker({ x, y, isHollow }: Coordinates & { isHollow: boolean }): ReactElement {
   const styles = useStyles();
@@ -52,7 +52,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     width: MARKER_SIZE,
     height: MARKER_SIZE,
     borderRadius: radius.full,
-    borderWidth: 2.5,
+    borderWidth: 3,
     borderColor: colors.surface,
     backgroundColor: colors.accent,
   },

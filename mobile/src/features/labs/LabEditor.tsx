@@ -1,3 +1,4 @@
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { deleteLabResult, saveLabResult } from '@/db/labResults';
 import { Button } from '@/design/Button';
@@ -57,15 +58,6 @@ export function LabEditor({ resultId, initialFields, knownMarkers }: LabEditorPr
     if (mutate((database) => deleteLabResult(database, id), confirmation)) editor.close();
   }
 
-  const addAnotherButton = (
-    <Button
-      label={t('labs.editor.saveAndAdd')}
-      variant="secondary"
-      size="small"
-      onPress={() => editor.submit(saveAndClear)}
-    />
-  );
-
   return (
     <EditorScreen
       editor={editor}
@@ -77,7 +69,6 @@ export function LabEditor({ resultId, initialFields, knownMarkers }: LabEditorPr
           ? undefined
           : { label: t('labs.editor.delete'), onPress: () => deleteResult(resultId) }
       }
-      footer={resultId === null && addAnotherButton}
     >
       <Card>
         <MarkerField knownMarkers={knownMarkers} />
@@ -90,6 +81,15 @@ export function LabEditor({ resultId, initialFields, knownMarkers }: LabEditorPr
         />
       </Card>
       <FormNoteCard />
+      {/* Not in the footer, where the toast of the previous result would cover it. */}
+      {resultId === null && (
+        <Button
+          label={t('labs.editor.saveAndAdd')}
+          icon={Plus}
+          variant="secondary"
+          onPress={() => editor.submit(saveAndClear)}
+        />
+      )}
     </EditorScreen>
   );
 }

@@ -11,7 +11,13 @@ import { spacing } from '@/design/tokens';
 import { useI18n } from '@/i18n/useI18n';
 import { useField } from '../common/forms/useField';
 import { getMarkerName } from './getMarkerName';
-import { getDefaultUnit, getUnitFields, type KnownMarkers, type LabFields } from './labForm';
+import {
+  getDefaultUnit,
+  getUnitFields,
+  resolveMarker,
+  type KnownMarkers,
+  type LabFields,
+} from './labForm';
 
 /** The markers in the logbook come first, then the other listed ones. None appears twice. */
 function listMarkerChoices(selectedMarker: string, knownMarkers: KnownMarkers): string[] {
@@ -46,13 +52,19 @@ export function MarkerField({ knownMarkers }: { knownMarkers: KnownMarkers }): R
     setUnit(nextMarker, keepsUnit ? unit : getDefaultUnit(nextMarker, knownMarkers));
   }
 
-  function toggleTyping(): void {
-    setIsTyped(!isTyped);
+  function switchToTyping(): void {
+    setIsTyped(true);
     // A free-text name stays, so that a typing mistake in it can be corrected.
-    if (findMarkerKey(marker) !== null) {
-      setMarker('');
-      if (getValues('value') === '') setUnit('', '');
-    }
+    if (findMarkerKey(marker) === null) return;
+    setMarker('');
+    if (getValues('value') === '') setUnit('', '');
+  }
+
+  function switchToList(): void {
+    const typedMarker = resolveMarker(t, marker);
+    setIsTyped(false);
+    setMarker(typedMarker);
+    setUnit(typedMarker, getValues('unit') || getDefaultUnit(typedMarker, knownMarkers));
   }
 
   return (
@@ -83,7 +95,7 @@ export function MarkerField({ knownMarkers }: { knownMarkers: KnownMarkers }): R
       )}
       <TextButton
         label={t(isTyped ? 'labs.editor.chooseMarker' : 'labs.editor.typeMarker')}
-        onPress={toggleTyping}
+        onPress={isTyped ? switchToList : switchToTyping}
         style={styles.toggle}
       />
     </Column>
