@@ -50,6 +50,8 @@ export interface DoseDraftRequest {
   link?: OccurrenceLink;
   /** The zone that the opening screen suggested. */
   suggestedZone?: SiteZone;
+  /** Dates the dose at its occurrence even though Today still shows that as overdue. */
+  isBackFill?: boolean;
 }
 
 export function toOccurrenceLink({ schedule, date }: ScheduledDose): OccurrenceLink {
@@ -93,7 +95,7 @@ export function readDoseDraft(database: Database, request: DoseDraftRequest): Do
   const isBackFill =
     requestedDose !== null &&
     isOverdue(requestedDose, now) &&
-    !currentDoses.map(getDoseKey).includes(getDoseKey(requestedDose));
+    (request.isBackFill || !currentDoses.map(getDoseKey).includes(getDoseKey(requestedDose)));
   const takenAt = toRecordedDateTime(isBackFill ? requestedDose.dueAt : now);
   const link = requestedDose ? toOccurrenceLink(requestedDose) : undefined;
   // A back-filled dose was injected already, so a suggestion would record a guess.

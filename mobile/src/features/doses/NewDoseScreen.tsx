@@ -21,6 +21,7 @@ const paramsSchema = z.object({
   scheduleId: z.string().optional().catch(undefined),
   scheduledDate: z.string().date().optional().catch(undefined),
   siteZone: z.enum(SITE_ZONES).optional().catch(undefined),
+  backFill: z.literal('1').optional().catch(undefined),
 });
 
 export function NewDoseScreen(): ReactElement {
@@ -64,6 +65,7 @@ function DraftEditor({ compounds }: { compounds: Compound[] }): ReactElement {
       compoundId,
       link: scheduleId && scheduledDate ? { scheduleId, scheduledDate } : undefined,
       suggestedZone: siteZone,
+      isBackFill: params.backFill === '1',
     }),
   );
 
