@@ -17,8 +17,8 @@ interface OtherDayContentProps {
 /** The doses of a day that was chosen in the week strip. */
 export function OtherDayContent({ day, onShowToday }: OtherDayContentProps): ReactElement {
   const { t } = useI18n();
-  const actions = useDoseActions();
   const tense = day.date < useToday() ? 'past' : 'future';
+  const actions = useDoseActions({ isBackFill: tense === 'past' });
 
   if (day.status === 'empty') {
     return (

@@ -75,8 +75,13 @@ export function TodayContent({ overview }: { overview: TodayOverview }): ReactEl
       )}
       <DayLogs date={today} logs={logs} />
       <Row align="stretch">
-        <CheckInTile />
-        <WeightTile />
+        {/* A flex item's padding adds to its share, so each tile gets an unpadded half. */}
+        <Row align="stretch" fill>
+          <CheckInTile />
+        </Row>
+        <Row align="stretch" fill>
+          <WeightTile />
+        </Row>
       </Row>
     </>
   );

@@ -141,8 +141,8 @@ describe('with nothing due', () => {
 
 describe('the week strip', () => {
   test("a past day's missed dose is back-filled at its scheduled time", async () => {
-    const prepare = (database) => storeSchedule(database, { type: 'daily' });
-    const { database } = await renderApp({ now: '2027-01-13T09:00:00', prepare });
+    const now = '2027-01-13T09:00:00';
+    const { database } = await renderApp({ now, prepare: storeMondaySchedule });
     await pressControl('Monday, January 11, overdue dose', 'radio');
     await pressControl(/^Log dose: Tirzepatide/);
     await pressControl('Save dose');

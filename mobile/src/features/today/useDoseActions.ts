@@ -15,7 +15,7 @@ export interface DoseActions {
 }
 
 /** Call it once for a whole list, so that its rows share the double-tap guard. */
-export function useDoseActions(): DoseActions {
+export function useDoseActions({ isBackFill = false } = {}): DoseActions {
   const { t } = useI18n();
   const { createId } = useServices();
   const mutate = useLogbookMutation();
@@ -33,5 +33,5 @@ export function useDoseActions(): DoseActions {
     });
   }
 
-  return { openLogDose: (dose) => router.navigate(getLogDoseHref(dose)), skipDose };
+  return { openLogDose: (dose) => router.navigate(getLogDoseHref(dose, { isBackFill })), skipDose };
 }
