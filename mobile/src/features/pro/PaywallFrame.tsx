@@ -11,7 +11,7 @@ import { Column, Row } from '@/design/Layout';
 import { ScreenFrame } from '@/design/ScreenFrame';
 import { Text } from '@/design/Text';
 import { createThemedStyles, useTheme } from '@/design/theme';
-import { spacing } from '@/design/tokens';
+import { radius, spacing } from '@/design/tokens';
 import { navigateBack } from '@/features/common/navigation';
 import { useI18n } from '@/i18n/useI18n';
 
@@ -74,6 +74,8 @@ const CARD_OVERLAP = 56;
 
 const useStyles = createThemedStyles(({ colors }) => ({
   header: {
+    // Covers the seam that pixel rounding can leave above the gradient.
+    marginBottom: -1,
     paddingLeft: spacing.sm,
     paddingRight: 20,
     backgroundColor: colors.gradientStart,
@@ -82,7 +84,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.xxl,
-    paddingBottom: CARD_OVERLAP + 20,
+    paddingTop: spacing.xs,
+    paddingBottom: CARD_OVERLAP + spacing.lg,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
   },
   content: { marginTop: -CARD_OVERLAP, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 }));

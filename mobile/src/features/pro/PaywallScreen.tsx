@@ -1,11 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useState, type ReactElement } from 'react';
 import { Button, TextButton } from '@/design/Button';
 import { Row } from '@/design/Layout';
 import { Notice } from '@/design/Notice';
 import { Text } from '@/design/Text';
+import { navigateBack } from '@/features/common/navigation';
 import { useHasPro } from '@/features/common/useProAccess';
 import { useServices } from '@/features/common/useServices';
 import { useI18n } from '@/i18n/useI18n';
@@ -18,10 +19,14 @@ import { PurchaseFooter } from './PurchaseFooter';
 import { usePlanStatusText } from './usePlanStatusText';
 import { usePurchase } from './usePurchase';
 
-/** The locked screen is below the paywall, unless a deep link opened it. */
-function returnToFeature(feature: ProFeature | undefined): void {
-  if (router.canGoBack()) router.back();
-  else router.replace(feature ? PRO_FEATURES[feature].href : '/');
+/** A pushed screen below the paywall is the locked feature. From a tab, the feature is opened. */
+function useReturnToFeature(feature: ProFeature | undefined): () => void {
+  const navigation = useNavigation();
+  return () => {
+    const hasPushedScreenBelow = (navigation.getState()?.index ?? 0) > 1;
+    if (feature && !hasPushedScreenBelow) router.dismissTo(PRO_FEATURES[feature].href);
+    else navigateBack();
+  };
 }
 
 export function PaywallScreen(): ReactElement {
@@ -39,7 +44,7 @@ export function PaywallScreen(): ReactElement {
 
   const features = listProFeatures(health !== null);
   const lockedFeature = features.find((feature) => feature === parameters.feature);
-  const close = () => returnToFeature(lockedFeature);
+  const close = useReturnToFeature(lockedFeature);
   const purchase = usePurchase(close);
   const { restore, isRestoring } = useRestorePurchases(close);
 

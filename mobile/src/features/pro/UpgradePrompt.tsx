@@ -1,9 +1,11 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/design/Button';
 import { Card } from '@/design/Card';
+import { Icon } from '@/design/Icon';
 import { Column, Row } from '@/design/Layout';
 import { Pill } from '@/design/Pill';
 import { Text } from '@/design/Text';
@@ -12,6 +14,8 @@ import { radius, spacing } from '@/design/tokens';
 import { useI18n } from '@/i18n/useI18n';
 import { FeatureExample } from './FeatureExample';
 import { PRO_FEATURES, type ProFeature } from './proFeatures';
+
+const BENEFIT_KEYS = ['first', 'second', 'third'] as const;
 
 /** A card that takes the place of `feature` for a free user. The paywall returns to its screen. */
 export function UpgradePrompt({ feature }: { feature: ProFeature }): ReactElement {
@@ -37,7 +41,12 @@ export function UpgradePrompt({ feature }: { feature: ProFeature }): ReactElemen
         <Text variant="headline" role="heading">
           {t(`pro.features.${feature}.headline`)}
         </Text>
-        <Text color="secondaryText">{t(`pro.features.${feature}.description`)}</Text>
+        {BENEFIT_KEYS.map((key) => (
+          <Row key={key} gap="sm" align="flex-start">
+            <Icon icon={Check} color="accent" />
+            <Text color="secondaryText">{t(`pro.features.${feature}.benefits.${key}`)}</Text>
+          </Row>
+        ))}
       </Column>
       <View style={styles.action}>
         <Button

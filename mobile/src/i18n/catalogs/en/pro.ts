@@ -6,36 +6,51 @@ export const pro = {
       title: 'Full history',
       summary: 'Every entry and chart, beyond 30 days',
       headline: 'See your whole protocol',
-      description:
-        'Scroll back through every dose, check-in, weight and lab. Your older entries are kept and ready.',
+      benefits: {
+        first: 'Every dose, check-in, weight and lab',
+        second: 'Weight charts over months and years',
+        third: 'Your older entries are kept and ready',
+      },
     },
     insights: {
       title: 'AI insights',
-      summary: 'Patterns across doses, check-ins and labs',
-      headline: 'Find the patterns in your logbook',
-      description:
-        'See how your doses, check-ins, weight and labs moved together over 90 days. Nothing is sent until you agree.',
+      summary: 'Patterns in doses, mood and labs',
+      headline: 'Find your patterns',
+      benefits: {
+        first: 'Compares 90 days of doses, check-ins, weight and labs',
+        second: 'Written in your language',
+        third: 'Nothing is sent until you agree',
+      },
     },
     labTrends: {
       title: 'Lab trends',
       summary: 'A chart and the change for each marker',
-      headline: 'Follow every marker over time',
-      description:
-        'Get a chart for each marker and the change since your previous result, even when the units differ.',
+      headline: 'Follow every marker',
+      benefits: {
+        first: 'A chart for each marker',
+        second: 'The change since your previous result',
+        third: 'Common units are converted for you',
+      },
     },
     photos: {
       title: 'Progress photos',
       summary: 'Private, and pinned to your doses',
-      headline: 'See your progress side by side',
-      description:
-        'Pin photos to your doses and weight, and compare any two. They stay in Cadra, out of your photo library.',
+      headline: 'Watch your progress',
+      benefits: {
+        first: 'Pinned to that day’s doses and weight',
+        second: 'Any two photos side by side',
+        third: 'Kept out of your photo library',
+      },
     },
     health: {
       title: 'Apple Health',
       summary: 'Two-way weight sync',
       headline: 'Weigh in once',
-      description:
-        'Weights from your scale arrive in Cadra, and the ones you log here appear in Apple Health.',
+      benefits: {
+        first: 'Weights from your scale arrive in Cadra',
+        second: 'Weights you log appear in Health',
+        third: 'Earlier weights come along, with no duplicates',
+      },
     },
   },
   example: {
