@@ -43,7 +43,7 @@ async function renderWithSyncOn({ url, isPro = true, createClient = (store) => s
 }
 
 async function saveWeight(text) {
-  await fillField('Weight', text);
+  await fillField('Weight in kg', text);
   await pressControl('Save weight');
 }
 

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { use, useEffect, useState, type ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
@@ -11,9 +12,9 @@ import { DiscardGuard } from '@/features/common/forms/DiscardGuard';
 import { EditorScreen } from '@/features/common/forms/EditorScreen';
 import { useEditor } from '@/features/common/forms/useEditor';
 import { logError } from '@/features/common/logError';
-import { StackScreen } from '@/features/common/StackScreen';
 import { useServices } from '@/features/common/useServices';
 import { useI18n } from '@/i18n/useI18n';
+import { CameraFrame } from './camera/CameraFrame';
 import { CameraPermissionGate } from './camera/CameraPermissionGate';
 import { DEFAULT_CAMERA_SETTINGS } from './camera/cameraSettings';
 import { Viewfinder } from './camera/Viewfinder';
@@ -51,6 +52,7 @@ function NewPhotoEditor(): ReactElement {
   const i18n = useI18n();
   const { t } = i18n;
   const isLocked = use(LockedContext);
+  const isFocused = useIsFocused();
   const { addPhoto } = usePhotoWrites();
   const [cameraSettings, setCameraSettings] = useState(DEFAULT_CAMERA_SETTINGS);
   const schema = createPhotoSchema(i18n).and(z.object({ captureUri: z.string().nullable() }));
@@ -67,8 +69,10 @@ function NewPhotoEditor(): ReactElement {
 
   if (captureUri === null) {
     return (
-      <StackScreen title={t('photos.newTitle')}>
-        {!isLocked && (
+      <>
+        {isLocked || !isFocused ? (
+          <CameraFrame>{null}</CameraFrame>
+        ) : (
           <CameraPermissionGate>
             <Viewfinder
               settings={cameraSettings}
@@ -78,7 +82,7 @@ function NewPhotoEditor(): ReactElement {
           </CameraPermissionGate>
         )}
         <DiscardGuard hasChanges={isDirty} isClosing={editor.isClosing} />
-      </StackScreen>
+      </>
     );
   }
 

@@ -13,7 +13,7 @@ import { usePhotoCaption } from './usePhotoCaption';
 
 interface PhotoCardProps {
   photo: ProgressPhoto;
-  /** When set, the card is one of a radio group. */
+  /** When set, the card is one side of a comparison. */
   isSelected?: boolean;
   onPress: () => void;
 }
@@ -24,21 +24,18 @@ export function PhotoCard({ photo, isSelected, onPress }: PhotoCardProps): React
   const styles = useStyles();
   const today = useToday();
   const caption = usePhotoCaption(photo.takenAt);
+  const isOption = isSelected !== undefined;
   const lines = [caption?.weightText, caption?.dosesText].filter(Boolean);
   const name = t('photos.photoOf', { dateTime: formatDateTime(photo.takenAt, today) });
   return (
     <TouchableCard
-      role={isSelected === undefined ? 'button' : 'radio'}
+      role={isOption ? 'radio' : 'button'}
       accessibilityLabel={[name, ...lines].join(t('common.listSeparator'))}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[
-        styles.card,
-        isSelected !== undefined && styles.option,
-        isSelected && styles.selected,
-      ]}
+      style={[styles.card, isOption && styles.option, isSelected && styles.selected]}
     >
-      <PhotoImage filePath={photo.filePath} style={styles.image} />
+      <PhotoImage filePath={photo.filePath} style={[styles.image, isOption && styles.tallImage]} />
       <Column gap="none" style={styles.texts}>
         <Text variant="bodyStrong">{formatDay(getRecordedDate(photo.takenAt), today)}</Text>
         {lines.map((line) => (
@@ -56,5 +53,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   option: { padding: spacing.xs, borderWidth: 2, borderColor: colors.surface },
   selected: { borderColor: colors.accent },
   image: { borderRadius: radius.card - 6 },
+  tallImage: { aspectRatio: 9 / 16 },
   texts: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
 }));

@@ -33,7 +33,7 @@ export function CameraControls({
   const styles = useStyles();
   const hasTimer = timerSeconds > 0;
   return (
-    <Row justify="space-evenly" style={styles.controls}>
+    <Row justify="space-evenly">
       <Touchable
         accessibilityLabel={
           hasTimer
@@ -81,10 +81,9 @@ const useStyles = createThemedStyles(({ colors }) => {
       borderRadius: radius.full,
     }) as const;
   return {
-    controls: { flexGrow: 1, paddingTop: spacing.xs },
     sideButton: { ...circle(56), backgroundColor: colors.accentContainer },
-    shutter: { ...circle(78), borderWidth: 3, borderColor: colors.accent },
-    shutterDisc: { ...circle(64), backgroundColor: colors.accent },
+    shutter: { ...circle(74), borderWidth: 3, borderColor: colors.accent },
+    shutterDisc: { ...circle(60), backgroundColor: colors.accent },
     stopSquare: { ...circle(30), borderRadius: spacing.sm, backgroundColor: colors.accent },
   };
 });

@@ -6,6 +6,7 @@ import { useReportFailure } from '@/features/common/toasts';
 import { useOnForeground } from '@/features/common/useOnForeground';
 import { useServices } from '@/features/common/useServices';
 import { useI18n } from '@/i18n/useI18n';
+import { CameraFrame } from './CameraFrame';
 
 /** Asks for the camera on mount, and renders `children` once it is allowed. */
 export function CameraPermissionGate({ children }: { children: ReactNode }): ReactNode {
@@ -18,18 +19,20 @@ export function CameraPermissionGate({ children }: { children: ReactNode }): Rea
   // The user may return from the system settings with the camera allowed.
   useOnForeground(() => refreshPermission().catch(logError));
 
-  if (permission === null) return null;
+  if (permission === null) return <CameraFrame>{null}</CameraFrame>;
   if (permission.granted) return children;
   const ask = permission.canAskAgain ? requestPermission : openSystemSettings;
   return (
-    <EmptyState
-      illustration="photos"
-      title={t('photos.camera.permissionTitle')}
-      hint={t('photos.camera.permissionHint')}
-      action={{
-        label: t(permission.canAskAgain ? 'photos.camera.allow' : 'photos.camera.openSettings'),
-        onPress: () => ask().catch(reportFailure),
-      }}
-    />
+    <CameraFrame>
+      <EmptyState
+        illustration="photos"
+        title={t('photos.camera.permissionTitle')}
+        hint={t('photos.camera.permissionHint')}
+        action={{
+          label: t(permission.canAskAgain ? 'photos.camera.allow' : 'photos.camera.openSettings'),
+          onPress: () => ask().catch(reportFailure),
+        }}
+      />
+    </CameraFrame>
   );
 }

@@ -16,12 +16,13 @@ import { useReportFailure } from '@/features/common/toasts';
 import { useI18n } from '@/i18n/useI18n';
 import { PHOTO_ASPECT_RATIO, PhotoImage } from '../PhotoImage';
 import { CameraControls } from './CameraControls';
+import { CameraFrame } from './CameraFrame';
 import { NEXT_TIMER_SECONDS, type CameraSettings } from './cameraSettings';
 import { useCountdown } from './useCountdown';
 
 const JPEG_QUALITY = 0.8;
-/** Keeps the shutter on screen on a short phone. */
-const MAX_PREVIEW_HEIGHT_FRACTION = 0.57;
+/** Keeps the whole preview in view on a short phone. */
+const MAX_PREVIEW_HEIGHT_FRACTION = 0.6;
 
 interface ViewfinderProps {
   settings: CameraSettings;
@@ -66,17 +67,32 @@ export function Viewfinder({
 
   if (cameraState === 'failed') {
     return (
-      <EmptyState
-        illustration="error"
-        title={t('photos.camera.failedTitle')}
-        hint={t('photos.camera.failedHint')}
-        action={{ label: t('common.retry'), onPress: () => restartCamera('back') }}
-      />
+      <CameraFrame>
+        <EmptyState
+          illustration="error"
+          title={t('photos.camera.failedTitle')}
+          hint={t('photos.camera.failedHint')}
+          action={{ label: t('common.retry'), onPress: () => restartCamera('back') }}
+        />
+      </CameraFrame>
     );
   }
 
+  const controls = (
+    <CameraControls
+      settings={settings}
+      isReady={cameraState === 'ready' && !capture.isPending}
+      isCountingDown={remainingSeconds !== null}
+      onTimerPress={() =>
+        onSettingsChange({ ...settings, timerSeconds: NEXT_TIMER_SECONDS[timerSeconds] })
+      }
+      onShutterPress={pressShutter}
+      onFlipPress={() => restartCamera(facing === 'back' ? 'front' : 'back')}
+    />
+  );
+
   return (
-    <>
+    <CameraFrame footer={controls}>
       <View style={[styles.preview, { maxWidth }]}>
         <CameraView
           // A new view reports `onCameraReady` for the other lens too.
@@ -114,17 +130,7 @@ export function Viewfinder({
           />
         </CardList>
       )}
-      <CameraControls
-        settings={settings}
-        isReady={cameraState === 'ready' && !capture.isPending}
-        isCountingDown={remainingSeconds !== null}
-        onTimerPress={() =>
-          onSettingsChange({ ...settings, timerSeconds: NEXT_TIMER_SECONDS[timerSeconds] })
-        }
-        onShutterPress={pressShutter}
-        onFlipPress={() => restartCamera(facing === 'back' ? 'front' : 'back')}
-      />
-    </>
+    </CameraFrame>
   );
 }
 
@@ -133,6 +139,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     width: '100%',
     aspectRatio: PHOTO_ASPECT_RATIO,
     alignSelf: 'center',
+    marginVertical: 'auto',
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

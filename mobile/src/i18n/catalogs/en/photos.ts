@@ -12,7 +12,7 @@ export const photos = {
   takenAt: 'Taken',
   missing: 'Photo not found',
   emptyTitle: 'No photos yet',
-  emptyHint: 'Take one every few weeks in the same spot. They stay on this phone, inside Cadra.',
+  emptyHint: 'Take one every few weeks in the same spot. They stay on this phone.',
   dose: '%{name} %{amount}',
   weightOnDate: '%{weight} on %{date}',
   records: {
