@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { BackupError } from '@/core/backupFormat';
 import type { ReportProgress } from '@/core/progress';
 import { logError } from '../common/logError';
 import { createProgressReporter } from './createProgressReporter';
@@ -32,7 +33,10 @@ export function useProgressTask(): ProgressTask {
     function finish(finalState: TaskState): void {
       runningTask.current = null;
       if (controller.signal.aborted) return setState({ status: 'idle' });
-      if (finalState.status === 'failed') logError(finalState.error);
+      // A refused backup is an expected outcome, which the screen explains.
+      if (finalState.status === 'failed' && !(finalState.error instanceof BackupError)) {
+        logError(finalState.error);
+      }
       setState(finalState);
     }
 

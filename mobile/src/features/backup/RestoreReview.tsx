@@ -7,6 +7,7 @@ import { useProgressTask } from '../archive/useProgressTask';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { useLogbookSnapshot } from '../common/logbookQueries';
 import { StackScreen } from '../common/StackScreen';
+import { useSettings } from '../common/useSettings';
 import { BackupSummary } from './BackupSummary';
 import type { ValidBackup } from './inspectBackup';
 import { RestoreProgress } from './RestoreProgress';
@@ -20,6 +21,7 @@ interface RestoreReviewProps {
 /** Shows what a valid backup holds, confirms, and restores it. */
 export function RestoreReview({ backup, onPickFile }: RestoreReviewProps): ReactElement {
   const { t } = useI18n();
+  const { healthSyncOn } = useSettings();
   const restoreBackup = useRestoreBackup();
   const { state, start, reset } = useProgressTask();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -72,6 +74,7 @@ export function RestoreReview({ backup, onPickFile }: RestoreReviewProps): React
         />
       )}
       <Notice message={t('backup.restore.effects')} />
+      {healthSyncOn && <Notice message={t('backup.restore.healthEffect')} />}
       <Button
         label={t('backup.restore.chooseAnotherFile')}
         variant="secondary"

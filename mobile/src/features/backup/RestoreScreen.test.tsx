@@ -127,7 +127,7 @@ describe('from Settings', () => {
     await confirmRestore();
     await screen.findByText('The restore didn’t finish');
     await confirmRestore();
-    expect(await screen.findByText('Logbook restored')).toBeVisible();
+    expect(await screen.findByText('Logbook restored')).toBeOnTheScreen();
   });
 });
 

@@ -67,5 +67,5 @@ test('a failed deletion says that nothing was deleted', async () => {
 test('a file that cannot be deleted is reported', async () => {
   services.photos.injectFailure('deleteFile');
   await confirmDeletion();
-  expect(await screen.findByText(/some files or reminders may remain/)).toBeVisible();
+  expect(await screen.findByText(/some files or reminders may remain/)).toBeOnTheScreen();
 });

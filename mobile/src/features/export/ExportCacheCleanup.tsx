@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
+import { deleteOrphanedPhotos } from '../backup/deleteOrphanedPhotos';
 import { logError } from '../common/logError';
 import { useServices } from '../common/useServices';
-import { deleteOrphanedPhotos } from '../backup/deleteOrphanedPhotos';
 
 /**
  * Deletes the files that the previous session left behind. A shared file is kept until then,

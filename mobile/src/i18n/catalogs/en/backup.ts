@@ -6,7 +6,7 @@ export const backup = {
     neverTitle: 'No backup yet',
     lastTitle: 'Last backup: %{date}',
     lostPhoneNote:
-      'Your logbook is only on this phone. Without a backup, a lost phone means a lost logbook.',
+      'Without a backup, a lost phone means a lost logbook.',
     action: 'Back up now',
   },
   create: {
@@ -43,7 +43,7 @@ export const backup = {
     failedTitle: 'The restore didn’t finish',
     failed: 'Your logbook has not changed. Check that your phone has free storage, then try again.',
     readyTitle: 'Ready to restore',
-    madeOn: 'Backup from %{date}',
+    madeOn: 'Backed up: %{date}',
     inBackup: 'In backup',
     onPhone: 'On phone',
     countsLabel: '%{table}: %{backupCount} in the backup',
@@ -53,7 +53,8 @@ export const backup = {
       other: '%{count} photos have no picture in this backup. Their dates and notes are restored.',
     },
     effects:
-      'Schedules track from today, and Health sync is switched off. Pro, the app lock and your Insights consent stay as they are on this phone.',
+      'Schedules track from today. Pro, the app lock and your Insights consent stay as they are on this phone.',
+    healthEffect: 'Apple Health sync will be switched off. You can turn it on again in Settings.',
     action: 'Restore this backup',
     confirmTitle: 'Replace your logbook?',
     confirmMessage:

@@ -47,7 +47,7 @@ export const settings = {
     },
     tracking: {
       title: 'No tracking',
-      body: 'There are no ads, analytics or crash reports. The developer cannot see your logbook.',
+      body: 'There are no ads, analytics or crash reports. Nothing about how you use Cadra is collected.',
     },
     files: {
       title: 'Backups and exports',
@@ -55,7 +55,7 @@ export const settings = {
     },
     insights: {
       title: 'Insights',
-      body: 'With your consent, the last 90 days of doses, check-ins, weights and labs go to Cadra’s server, and an AI model puts the patterns into words. No dates, notes, photos or names you typed are sent. A random code counts your daily limit.',
+      body: 'With your consent, the last 90 days of doses, check-ins, weights and labs go to Cadra’s server, and an AI model provider puts its findings into words. No dates, notes, photos or names you typed are sent. A random code counts your daily limit.',
     },
     health: {
       title: 'Apple Health',
@@ -73,7 +73,7 @@ export const settings = {
     message:
       'This erases every entry, photo, setting and reminder from this phone. It can’t be undone.',
     keptNote:
-      'Files you saved elsewhere, weights in Apple Health and a Pro subscription are not affected.',
+      'Backups, exports and synced weights outside Cadra stay where they are. A Pro subscription continues.',
     confirmationWord: 'DELETE',
     fieldLabel: 'Type %{word} to confirm',
     confirm: 'Delete everything',
