@@ -74,7 +74,7 @@ const parentTables = fc.record({
     },
     (index) =>
       index % 2 === 0
-        ? { contentMg: MAX_AMOUNT * MAX_AMOUNT, contentIu: null }
+        ? { contentMg: MAX_AMOUNT, contentIu: null }
         : { contentMg: null, contentIu: 5_000 },
   ),
   schedules: generateRows(

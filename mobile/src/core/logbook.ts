@@ -45,11 +45,6 @@ const id = z.string().min(1);
 const name = z.string().min(1).max(MAX_NAME_LENGTH);
 const note = z.string().max(MAX_NOTE_LENGTH);
 const amount = z.number().positive().max(MAX_AMOUNT);
-/** A premixed vial stores strength times volume, and each can reach `MAX_AMOUNT`. */
-const vialContent = z
-  .number()
-  .positive()
-  .max(MAX_AMOUNT * MAX_AMOUNT);
 const score = defineIntegerRange(SCORE_RANGE);
 
 /** The rows that the app can store. A table comes after the tables that it refers to. */
@@ -69,8 +64,8 @@ export const ROW_SCHEMAS = {
     .object({
       id,
       compoundId: id,
-      contentMg: vialContent.nullable(),
-      contentIu: vialContent.nullable(),
+      contentMg: amount.nullable(),
+      contentIu: amount.nullable(),
       diluentMl: amount.nullable(),
       isPremixed: z.boolean(),
       openedOn: localDate,

@@ -22,6 +22,7 @@ import { DeleteAllRow } from '../deleteAll/DeleteAllRow';
 import { RotationWindowRow } from '../doses/RotationWindowRow';
 import { CsvExportRow } from '../export/CsvExportRow';
 import { HealthSettingsRow } from '../health/HealthSettingsRow';
+import { InsightsConsentRow } from '../insights/InsightsConsentRow';
 import { LockSettingsRow } from '../lock/LockSettingsRow';
 import { PlanSettingsRows } from '../pro/PlanSettingsRows';
 import { ReminderSettingsRows } from '../reminders/ReminderSettingsRows';
@@ -44,6 +45,7 @@ export function SettingsScreen(): ReactElement {
       </CardList>
       <SettingsGroup title={t('settings.groups.privacy')}>
         <LockSettingsRow />
+        <InsightsConsentRow />
         <ItemRow
           title={t('settings.privacy.rowTitle')}
           leading={<IconTile icon={EyeOff} size="small" />}
