@@ -15,7 +15,10 @@ import {
 import { loadSampleData } from '@cadra/dev/sampleData/loadSampleData';
 import fc from 'fast-check';
 import { readLogbook } from '@/db/readLogbook';
+import { deleteRow } from '@/db/rows';
+import { progressPhotos } from '@/db/schema';
 import { readSettings, updateSettings } from '@/db/settings';
+import { deleteUnreferencedFiles } from '../photos/photoFiles';
 
 const SEED = 20_270_111;
 
@@ -155,4 +158,27 @@ describe('settings', () => {
       [...Object.keys({ ...preferences, ...phoneSettings }), ...otherNames].sort(),
     );
   });
+});
+
+test("a restored photo survives the expiry of the same photo's Undo during the restore", async () => {
+  const photo = buildProgressPhoto();
+  const services = await createLogbookServices({
+    ...buildLogbookTables(),
+    progressPhotos: [photo],
+  });
+  const bytes = await writeBackupBytes(services);
+  deleteRow(services.database, progressPhotos, photo.id);
+  const { createFile } = services.photos;
+  jest.spyOn(services.photos, 'createFile').mockImplementation((fileName) => {
+    const file = createFile(fileName);
+    const close = () => {
+      file.close();
+      deleteUnreferencedFiles(services, [photo.filePath]);
+    };
+    return { ...file, close };
+  });
+
+  await restoreBackupBytes(services, bytes);
+  const [{ filePath }] = (await readTables(services)).progressPhotos;
+  expect(services.photos.findUri(filePath)).not.toBeNull();
 });

@@ -32,6 +32,8 @@ export async function restoreBackup(
     sumByteCounts(photoEntries.values()),
   );
   const unreferencedNames = new Set(listUnreferencedFileNames(database, [...photoEntries.keys()]));
+  // A deleted photo's file is removed when its Undo expires, which can happen during the copy.
+  photos.listFileNames().forEach((fileName) => unreferencedNames.delete(fileName));
   const copiedNames = new Map<string, string>();
 
   try {
