@@ -10,13 +10,13 @@ export async function createDevServices(): Promise<DevServices> {
   if (Platform.OS !== 'web') {
     const { createPhoneServices } = await import('./phone/createPhoneServices');
     const services = await createPhoneServices();
-    await restoreEntitlement(services);
+    await restoreFakeState(services);
     return services;
   }
 
   const { createBrowserServices } = await import('./browser/createBrowserServices');
   const services = await createBrowserServices();
-  await restoreEntitlement(services);
+  await restoreFakeState(services);
 
   const { scenario, hasPro } = launchOptions;
   if (scenario !== null) {
@@ -30,9 +30,10 @@ export async function createDevServices(): Promise<DevServices> {
   return services;
 }
 
-/** The fake store forgets its purchases on a restart, so it starts from the cached entitlement. */
-async function restoreEntitlement({ database, billing }: DevServices): Promise<void> {
+/** The fakes forget purchases and permissions on a restart, so they start from the settings. */
+async function restoreFakeState({ database, billing, health }: DevServices): Promise<void> {
   await migrateDatabase(database);
-  const { isPro, proExpiresAt } = readSettings(database);
+  const { isPro, proExpiresAt, healthSyncOn } = readSettings(database);
   billing.entitlement = { active: isPro, expiresAt: proExpiresAt };
+  if (healthSyncOn) health.permission = 'granted';
 }

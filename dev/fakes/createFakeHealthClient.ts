@@ -12,11 +12,9 @@ export interface FakeHealthClient extends HealthClient {
 }
 
 export function createFakeHealthClient(): FakeHealthClient {
-  let sampleCount = 0;
-
   function addSample(sample: Omit<HealthWeightSample, 'id'>): void {
-    sampleCount += 1;
-    fake.samples.push({ ...sample, id: `health-${sampleCount}` });
+    // The logbook remembers imported identifiers, so they must not repeat after a restart.
+    fake.samples.push({ ...sample, id: `health-${Date.now()}-${fake.samples.length}` });
   }
 
   const fake: FakeHealthClient = {

@@ -1,13 +1,13 @@
 import { format } from 'date-fns/format';
+import { convertToKg } from '@/core/weightUnits';
 import type { AppleHealthModule, NativeCallback } from '@/services/health/AppleHealthModule';
 import type { FakeHealthClient } from '../fakes/createFakeHealthClient';
 
-const KG_PER_POUND = 0.45359237;
 const AUTHORIZATION_STATUSES = { undetermined: 0, denied: 1, granted: 2 };
 const NATIVE_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}T\d{2}:\d{2}:\d{2}\.\d{3}(Z|[+-]\d{4})$/;
 
 function getKgPerUnit(unit: string | undefined): number {
-  return unit === 'kg' ? 1 : KG_PER_POUND;
+  return convertToKg(1, unit === 'kg' ? 'kg' : 'lb');
 }
 
 function parseNativeDate(text: string): Date {

@@ -45,7 +45,12 @@ describe('import', () => {
     health.addExternalSample({ measuredAt: new Date('2017-06-01T06:00:00Z'), kg: 95 });
     await runSync();
     expect(listEntries()).toMatchObject([
-      { measuredAt: '2017-06-01T08:00:00+02:00', kg: 95, source: 'health', healthId: 'health-1' },
+      {
+        measuredAt: '2017-06-01T08:00:00+02:00',
+        kg: 95,
+        source: 'health',
+        healthId: health.samples[0].id,
+      },
     ]);
   });
 

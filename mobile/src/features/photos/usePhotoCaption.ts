@@ -1,7 +1,6 @@
 import { getRecordedDate, type RecordedDateTime } from '@/core/calendar';
 import type { WeightEntry } from '@/core/model';
 import { readPhotoRecords } from '@/db/progressPhotos';
-import { useToday } from '@/features/common/clock';
 import { useLogbookQuery } from '@/features/common/logbookQueries';
 import { useWeightFormat } from '@/features/weight/useWeightFormat';
 import { useI18n } from '@/i18n/useI18n';
@@ -18,7 +17,7 @@ export interface PhotoCaption {
 export function usePhotoCaption(takenAt: RecordedDateTime): PhotoCaption | null {
   const { t, formatAmount, formatDate } = useI18n();
   const { formatWeight } = useWeightFormat();
-  const today = useToday();
+  const photoDate = getRecordedDate(takenAt);
   const { data, isPlaceholderData } = useLogbookQuery(['photoRecords', takenAt], (database) =>
     readPhotoRecords(database, takenAt),
   );
@@ -28,8 +27,8 @@ export function usePhotoCaption(takenAt: RecordedDateTime): PhotoCaption | null 
   function describeWeight({ kg, measuredAt }: WeightEntry): string {
     const weight = formatWeight(kg);
     const date = getRecordedDate(measuredAt);
-    if (date === getRecordedDate(takenAt)) return weight;
-    return t('photos.weightOnDate', { weight, date: formatDate(date, 'short', today) });
+    if (date === photoDate) return weight;
+    return t('photos.weightOnDate', { weight, date: formatDate(date, 'short', photoDate) });
   }
 
   const { doses, nearestWeight } = data;

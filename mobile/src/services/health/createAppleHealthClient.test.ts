@@ -49,7 +49,7 @@ describe('with permission', () => {
   test("another app's sample is read in kilograms at its own time", async () => {
     store.addExternalSample({ measuredAt, kg: 80 });
     expect(await client.listWeights(new Date(0))).toEqual([
-      { id: 'health-1', measuredAt, kg: 80, isOwnSample: false },
+      { id: store.samples[0].id, measuredAt, kg: 80, isOwnSample: false },
     ]);
   });
 
