@@ -1,7 +1,7 @@
 import type { DoseAmount } from '@/core/doseUnits';
 import { getDoseKey, type ScheduledDose } from '@/core/dueDoses';
 import type { DoseLog } from '@/core/model';
-import type { VialUsage } from '@/core/vialRemainder';
+import { calculateVialRemainder, type VialRemainder, type VialUsage } from '@/core/vialRemainder';
 import type { Database } from './database';
 import { findDoseLog, findPreviousDose, type OccurrenceLink } from './doseLogs';
 import { findScheduledDose, readOccurrenceChoices } from './dueDoses';
@@ -13,7 +13,12 @@ export interface DoseContextQuery extends Pick<DoseLog, 'id' | 'compoundId' | 't
   link: OccurrenceLink | null;
 }
 
-/** What Log Dose shows around a dose. Nothing in it counts the dose itself. */
+export interface VialChoice extends VialUsage {
+  /** What is left now. Unlike `doseTotals`, it counts the stored version of the dose. */
+  remainder: VialRemainder;
+}
+
+/** What Log Dose shows around a dose, which is itself left out. */
 export interface DoseContext {
   siteDoses: DoseLog[];
   previousDose: DoseLog | null;
@@ -23,7 +28,7 @@ export interface DoseContext {
   /** The open occurrences and the linked one, latest first. */
   linkableDoses: ScheduledDose[];
   /** The compound's open vials, and the stored log's vial if that is finished. */
-  vialUsages: VialUsage[];
+  vialChoices: VialChoice[];
 }
 
 export function readDoseContext(database: Database, dose: DoseContextQuery): DoseContext {
@@ -37,11 +42,6 @@ export function readDoseContext(database: Database, dose: DoseContextQuery): Dos
   const isLinkListed = !linkedDose || openDoses.map(getDoseKey).includes(getDoseKey(linkedDose));
   const linkableDoses = isLinkListed ? openDoses : [...openDoses, linkedDose];
 
-  const storedVialId = findDoseLog(database, id)?.vialId;
-  const storedVial = storedVialId ? findVial(database, storedVialId) : null;
-  const vials = listOpenVials(database, compoundId);
-  if (storedVial?.finished && storedVial.compoundId === compoundId) vials.push(storedVial);
-
   return {
     siteDoses: listAdjacentSiteDoses(database, dose),
     previousDose: findPreviousDose(database, dose),
@@ -50,6 +50,19 @@ export function readDoseContext(database: Database, dose: DoseContextQuery): Dos
     linkableDoses: linkableDoses.sort(
       (first, second) => second.dueAt.getTime() - first.dueAt.getTime(),
     ),
-    vialUsages: listVialUsages(database, vials, id),
+    vialChoices: listVialChoices(database, dose),
   };
+}
+
+function listVialChoices(database: Database, { id, compoundId }: DoseContextQuery): VialChoice[] {
+  const storedLog = findDoseLog(database, id);
+  const storedVial = storedLog?.vialId ? findVial(database, storedLog.vialId) : null;
+  const vials = listOpenVials(database, compoundId);
+  if (storedVial?.finished && storedVial.compoundId === compoundId) vials.push(storedVial);
+
+  return listVialUsages(database, vials, id).map(({ vial, doseTotals }) => {
+    const holdsStoredDose = storedLog?.vialId === vial.id && storedLog.status === 'taken';
+    const doses = holdsStoredDose ? [...doseTotals, storedLog] : doseTotals;
+    return { vial, doseTotals, remainder: calculateVialRemainder(vial, doses) };
+  });
 }

@@ -10,7 +10,7 @@ import { useToday } from '@/features/common/clock';
 import { CompoundIcon } from '@/features/common/CompoundIcon';
 import { useField } from '@/features/common/forms/useField';
 import { OptionSheet } from '@/features/common/OptionSheet';
-import { describeVialUsage } from '@/features/vials/vialText';
+import { describeVial } from '@/features/vials/vialText';
 import { useI18n } from '@/i18n/useI18n';
 import { useSelectedVial } from './doseForm';
 
@@ -58,11 +58,11 @@ export function CompoundSwitcher({
 }
 
 /** The selected vial, or else the last dose. */
-function useCompoundSummary({ vialUsages, previousDose }: DoseContext): string {
+function useCompoundSummary({ vialChoices, previousDose }: DoseContext): string {
   const i18n = useI18n();
   const today = useToday();
-  const usage = useSelectedVial(vialUsages);
-  if (usage) return i18n.t('doses.vial.summary', describeVialUsage(i18n, usage, today));
+  const usage = useSelectedVial(vialChoices);
+  if (usage) return i18n.t('doses.vial.summary', describeVial(i18n, usage, today));
   if (previousDose === null) return i18n.t('doses.firstDose');
   return i18n.t('doses.lastDose', { dateTime: i18n.formatDateTime(previousDose.takenAt, today) });
 }

@@ -3,7 +3,6 @@ import { DOSE_STATUSES, DOSE_UNITS } from '@/core/model';
 import type { Compound, DoseLog, DoseStatus, DoseUnit } from '@/core/model';
 import type { DoseContext } from '@/db/doseContext';
 import { Card } from '@/design/Card';
-import { Dropdown } from '@/design/Dropdown';
 import { FieldRow } from '@/design/Field';
 import { SegmentedControl } from '@/design/SegmentedControl';
 import { FormDateTimeField } from '@/features/common/forms/dateFields';
@@ -13,6 +12,7 @@ import { useI18n } from '@/i18n/useI18n';
 import { AmountNotices } from './AmountNotices';
 import { CompoundSwitcher } from './CompoundSwitcher';
 import { CountsAsRow } from './CountsAsRow';
+import { DoseUnitPicker } from './DoseUnitPicker';
 import { FinishVialOffer } from './FinishVialOffer';
 
 interface DoseCardProps {
@@ -30,10 +30,9 @@ export function DoseCard({ compound, compounds, context, storedLog }: DoseCardPr
   const isTaken = status.value === 'taken';
 
   const unitPicker = (
-    <Dropdown
-      variant="suffix"
+    <DoseUnitPicker
       accessibilityLabel={t('doses.unit')}
-      options={DOSE_UNITS.map((value) => ({ value, label: t(`common.units.${value}`) }))}
+      units={DOSE_UNITS}
       value={unit.value}
       onChange={unit.onChange}
     />
@@ -56,7 +55,7 @@ export function DoseCard({ compound, compounds, context, storedLog }: DoseCardPr
       </FieldRow>
       {isTaken && <AmountNotices context={context} showsNewStep={storedLog === null} />}
       <CountsAsRow linkableDoses={context.linkableDoses} linkedDose={context.linkedDose} />
-      {isTaken && <FinishVialOffer vialUsages={context.vialUsages} />}
+      {isTaken && <FinishVialOffer vialChoices={context.vialChoices} />}
     </Card>
   );
 }

@@ -56,7 +56,7 @@ export function DoseEditor({
   function saveDose(values: DoseValues): void {
     if (!compound) return;
     const doseLog = toDoseLog(values);
-    const usage = contextQuery.data?.vialUsages.find(({ vial }) => vial.id === doseLog.vialId);
+    const usage = contextQuery.data?.vialChoices.find(({ vial }) => vial.id === doseLog.vialId);
     const vialToFinish =
       usage?.vial.id === values.finishedVialId && isEmptiedByDose(usage, doseLog) && usage.vial;
     const loggedKey = vialToFinish ? 'doses.loggedAndFinished' : 'doses.logged';
@@ -101,7 +101,7 @@ export function DoseEditor({
                 storedLog={storedLog}
               />
               {isTaken && <SiteCard compound={compound} siteDoses={context.siteDoses} />}
-              {isTaken && <DoseVialCard compound={compound} vialUsages={context.vialUsages} />}
+              {isTaken && <DoseVialCard compound={compound} vialChoices={context.vialChoices} />}
               <FormNoteCard />
             </>
           )

@@ -3,7 +3,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import type { Compound, Vial } from '@/core/model';
 import { calculateVialDraw, RECONSTITUTION_FRACTION_DIGITS } from '@/core/reconstitution';
-import { isExceededByDose, type VialUsage } from '@/core/vialRemainder';
+import { isExceededByDose } from '@/core/vialRemainder';
+import type { VialChoice } from '@/db/doseContext';
 import { CardList } from '@/design/Card';
 import { IconTile } from '@/design/IconTile';
 import { ItemRow } from '@/design/ItemRow';
@@ -11,7 +12,7 @@ import { useToday } from '@/features/common/clock';
 import { useField } from '@/features/common/forms/useField';
 import { OptionSheet } from '@/features/common/OptionSheet';
 import { VialIcon } from '@/features/vials/VialIcon';
-import { describeVialUsage, formatVialSize } from '@/features/vials/vialText';
+import { describeVial, formatVialSize } from '@/features/vials/vialText';
 import { useI18n } from '@/i18n/useI18n';
 import { useEnteredDose, useSelectedVial } from './doseForm';
 
@@ -19,19 +20,19 @@ const NO_VIAL_KEY = 'none';
 
 interface DoseVialCardProps {
   compound: Compound;
-  vialUsages: VialUsage[];
+  vialChoices: VialChoice[];
 }
 
-export function DoseVialCard({ compound, vialUsages }: DoseVialCardProps): ReactElement | null {
+export function DoseVialCard({ compound, vialChoices }: DoseVialCardProps): ReactElement | null {
   const { t } = useI18n();
   const dose = useEnteredDose();
   const isInjected = compound.rotationZones.length > 0;
-  const needsVial = vialUsages.every((usage) => dose !== null && isExceededByDose(usage, dose));
+  const needsVial = vialChoices.every((usage) => dose !== null && isExceededByDose(usage, dose));
   const offersNewVial = isInjected && needsVial && !compound.archived;
-  if (vialUsages.length === 0 && !offersNewVial) return null;
+  if (vialChoices.length === 0 && !offersNewVial) return null;
   return (
     <CardList>
-      {vialUsages.length > 0 && <VialPickerRow compound={compound} vialUsages={vialUsages} />}
+      {vialChoices.length > 0 && <VialPickerRow compound={compound} vialChoices={vialChoices} />}
       {offersNewVial && (
         <ItemRow
           title={t('doses.vial.add')}
@@ -46,18 +47,18 @@ export function DoseVialCard({ compound, vialUsages }: DoseVialCardProps): React
   );
 }
 
-function VialPickerRow({ compound, vialUsages }: DoseVialCardProps): ReactElement {
+function VialPickerRow({ compound, vialChoices }: DoseVialCardProps): ReactElement {
   const i18n = useI18n();
   const { t } = i18n;
   const today = useToday();
   const { value: vialId, onChange } = useField<string | null>('vialId');
-  const vial = useSelectedVial(vialUsages)?.vial;
+  const vial = useSelectedVial(vialChoices)?.vial;
   const drawText = useDrawText(vial);
   const [isOpen, setIsOpen] = useState(false);
-  const vialOptions = vialUsages.map((usage) => ({
+  const vialOptions = vialChoices.map((usage) => ({
     value: usage.vial.id,
     label: formatVialSize(i18n, usage.vial),
-    subtitle: t('doses.vial.option', describeVialUsage(i18n, usage, today)),
+    subtitle: t('doses.vial.option', describeVial(i18n, usage, today)),
   }));
 
   return (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isEmptiedByDose, isExceededByDose, type VialUsage } from '@/core/vialRemainder';
+import { isEmptiedByDose, isExceededByDose } from '@/core/vialRemainder';
+import type { VialChoice } from '@/db/doseContext';
 import { Divider } from '@/design/Card';
 import { SwitchRow } from '@/design/SwitchRow';
 import { spacing } from '@/design/tokens';
@@ -9,9 +10,13 @@ import { useI18n } from '@/i18n/useI18n';
 import { useEnteredDose, useSelectedVial } from './doseForm';
 
 /** Appears when the selected vial is open and will be empty after this dose. */
-export function FinishVialOffer({ vialUsages }: { vialUsages: VialUsage[] }): ReactElement | null {
+export function FinishVialOffer({
+  vialChoices,
+}: {
+  vialChoices: VialChoice[];
+}): ReactElement | null {
   const { t } = useI18n();
-  const usage = useSelectedVial(vialUsages);
+  const usage = useSelectedVial(vialChoices);
   const dose = useEnteredDose();
   const { value: finishedVialId, onChange } = useField<string | null>('finishedVialId');
   if (!usage || !dose || usage.vial.finished || !isEmptiedByDose(usage, dose)) return null;

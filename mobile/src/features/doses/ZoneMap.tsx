@@ -30,7 +30,8 @@ export function ZoneMap({
     <Column gap="xs">
       <Row gap="sm" wrap>
         <Column gap="none" style={styles.titles}>
-          <Text variant="cardTitle" role="heading">
+          {/* One line, so that the map does not move under the finger when the title changes. */}
+          <Text variant="cardTitle" role="heading" numberOfLines={1} adjustsFontSizeToFit>
             {title}
           </Text>
           <Text variant="caption" color="secondaryText">
@@ -67,6 +68,6 @@ function useBodyView(focusedZone: SiteZone | null): [BodyView, (view: BodyView) 
 }
 
 const styles = StyleSheet.create({
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
   viewSwitch: { minWidth: 132 },
 });

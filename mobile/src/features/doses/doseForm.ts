@@ -3,7 +3,7 @@ import { z } from 'zod/v3';
 import type { DoseAmount } from '@/core/doseUnits';
 import { DOSE_STATUSES, DOSE_UNITS, type DoseLog } from '@/core/model';
 import { SITE_ZONES, type SiteZone } from '@/core/siteZones';
-import type { VialUsage } from '@/core/vialRemainder';
+import type { VialChoice } from '@/db/doseContext';
 import type { DoseDraft } from '@/db/doseDrafts';
 import type { OccurrenceLink } from '@/db/doseLogs';
 import {
@@ -86,7 +86,7 @@ export function useEnteredDose(): DoseAmount | null {
   return amount === undefined ? null : { amount, unit };
 }
 
-export function useSelectedVial(vialUsages: VialUsage[]): VialUsage | undefined {
+export function useSelectedVial(vialChoices: VialChoice[]): VialChoice | undefined {
   const vialId = useDoseValue('vialId');
-  return vialUsages.find(({ vial }) => vial.id === vialId);
+  return vialChoices.find(({ vial }) => vial.id === vialId);
 }

@@ -193,6 +193,14 @@ describe('a stored log', () => {
   });
 });
 
+test('leaving with a changed amount asks first', async () => {
+  await renderWithRows('/', { schedules: [buildSchedule()] });
+  await pressControl(/^Log dose/);
+  await fillField('Amount', '3');
+  await pressControl('Back');
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 test('without a compound, the screen offers to add one', async () => {
   await renderWithRows(url, { compounds: [] });
   expect(await screen.findByRole('button', { name: 'Add your first compound' })).toBeOnTheScreen();

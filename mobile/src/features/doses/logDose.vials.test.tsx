@@ -51,6 +51,11 @@ test('an empty vial does not block a log', async () => {
   expect(listDoseLogs(database)[1].vialId).toBe('vial');
 });
 
+test('the remainder shown for a stored log counts that log', async () => {
+  await renderWithRows('/doses/dose', buildRows(2.5));
+  expect(await screen.findByText('Vial opened Jan 4 · 7.5 mg left')).toBeOnTheScreen();
+});
+
 test('a stored log keeps its finished vial', async () => {
   await renderWithRows('/doses/dose', buildRows(2.5, { finished: true }));
   expect(await screen.findByRole('button', { name: /^Vial: 10 mg/ })).toBeOnTheScreen();

@@ -10,7 +10,6 @@ import {
 } from '@/core/reconstitution';
 import type { VialContentUnit } from '@/core/vialRemainder';
 import { Card } from '@/design/Card';
-import { Dropdown } from '@/design/Dropdown';
 import { CardHeading } from '@/design/Heading';
 import { Notice } from '@/design/Notice';
 import { Pill } from '@/design/Pill';
@@ -23,6 +22,7 @@ import {
   validateMagnitude,
 } from '@/features/common/forms/fieldSchemas';
 import { useField } from '@/features/common/forms/useField';
+import { DoseUnitPicker } from '@/features/doses/DoseUnitPicker';
 import { useI18n } from '@/i18n/useI18n';
 import { Syringe } from './Syringe';
 import { useEnteredVial, type VialType } from './vialForm';
@@ -61,10 +61,9 @@ export function ReconstitutionPanel({ compoundUnit }: { compoundUnit: DoseUnit }
         onChangeText={setDoseText}
         error={error?.issues[0]?.message}
         suffix={
-          <Dropdown
-            variant="suffix"
+          <DoseUnitPicker
             accessibilityLabel={t('vials.panel.doseUnit')}
-            options={doseUnits.map((value) => ({ value, label: t(`common.units.${value}`) }))}
+            units={doseUnits}
             value={unit}
             onChange={setChosenUnit}
           />
@@ -99,14 +98,14 @@ function DrawResults({ draw, contentUnit }: DrawResultsProps): ReactElement {
 
   return (
     <View style={styles.results}>
-      {results.map(({ value, unit, color }, index) => {
+      {results.map(({ value, unit, color }) => {
         const valueText = formatFixed(value, RECONSTITUTION_FRACTION_DIGITS);
         return (
           <View
             key={unit}
             accessible
             accessibilityLabel={t('common.valueWithUnit', { value: valueText, unit })}
-            style={[styles.result, index > 0 && styles.separatedResult]}
+            style={styles.result}
           >
             <Text variant="headline" color={color} align="center">
               {valueText}
@@ -122,7 +121,14 @@ function DrawResults({ draw, contentUnit }: DrawResultsProps): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  results: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
-  result: { flexGrow: 1, minWidth: '28%', paddingHorizontal: spacing.xs },
-  separatedResult: { borderLeftWidth: 1, borderLeftColor: colors.divider },
+  results: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm, overflow: 'hidden' },
+  // The negative margin clips the divider of each line's first result, also after wrapping.
+  result: {
+    flexGrow: 1,
+    minWidth: '28%',
+    marginLeft: -1,
+    paddingHorizontal: spacing.xs,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.divider,
+  },
 }));

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import type { LocalDate } from '@/core/calendar';
 import { VIAL_CONTENT_UNITS, type VialContentUnit } from '@/core/vialRemainder';
 import { Card } from '@/design/Card';
-import { Dropdown } from '@/design/Dropdown';
 import { FieldRow } from '@/design/Field';
 import { SegmentedControl } from '@/design/SegmentedControl';
 import { useToday } from '@/features/common/clock';
 import { FormDateField } from '@/features/common/forms/dateFields';
 import { FormDecimalField } from '@/features/common/forms/textFields';
 import { useField } from '@/features/common/forms/useField';
+import { DoseUnitPicker } from '@/features/doses/DoseUnitPicker';
 import { useI18n } from '@/i18n/useI18n';
 import { VIAL_TYPES, type VialType } from './vialForm';
 
@@ -21,10 +21,9 @@ export function VialFieldsCard(): ReactElement {
   const isPremixed = type.value === 'premixed';
 
   const unitPicker = (
-    <Dropdown
-      variant="suffix"
+    <DoseUnitPicker
       accessibilityLabel={t('vials.fields.contentUnit')}
-      options={VIAL_CONTENT_UNITS.map((value) => ({ value, label: t(`common.units.${value}`) }))}
+      units={VIAL_CONTENT_UNITS}
       value={unit.value}
       onChange={unit.onChange}
     />

@@ -1,12 +1,6 @@
 import type { LocalDate } from '@/core/calendar';
 import type { Vial } from '@/core/model';
-import {
-  calculateVialRemainder,
-  getVialContent,
-  type VialRemainder,
-  type VialSize,
-  type VialUsage,
-} from '@/core/vialRemainder';
+import { getVialContent, type VialRemainder, type VialSize } from '@/core/vialRemainder';
 import type { I18n } from '@/i18n/createI18n';
 
 /** Shows a remainder in mg to the microgram. */
@@ -56,13 +50,13 @@ export function formatUnknownReason(
 }
 
 /** The values of a message that names a vial by its opening date and remainder. */
-export function describeVialUsage(
+export function describeVial(
   i18n: I18n,
-  { vial, doseTotals }: VialUsage,
+  { vial, remainder }: { vial: Vial; remainder: VialRemainder },
   today: LocalDate,
 ): { date: string; remainder: string } {
   return {
     date: i18n.formatDate(vial.openedOn, 'short', today),
-    remainder: formatRemainder(i18n, vial, calculateVialRemainder(vial, doseTotals)),
+    remainder: formatRemainder(i18n, vial, remainder),
   };
 }

@@ -102,7 +102,7 @@ export const doses = {
     title: 'Rotation sites',
     counts: '%{frontCount} front · %{backCount} back',
     notInjected: 'Not injected',
-    hint: 'Cadra suggests the selected site that has rested longest.',
+    hint: 'The least recently used one is suggested.',
     emptyHint: 'If you inject it, tap the sites that you rotate through.',
     clear: 'I don’t inject this',
   },
