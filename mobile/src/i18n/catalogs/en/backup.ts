@@ -5,8 +5,7 @@ export const backup = {
   card: {
     neverTitle: 'No backup yet',
     lastTitle: 'Last backup: %{date}',
-    lostPhoneNote:
-      'Without a backup, a lost phone means a lost logbook.',
+    lostPhoneNote: 'Without a backup, a lost phone means a lost logbook.',
     action: 'Back up now',
   },
   create: {
