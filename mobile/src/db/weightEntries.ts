@@ -1,4 +1,4 @@
-import { and, asc, between, desc, gte, lt, sql, type SQL } from 'drizzle-orm';
+import { and, asc, between, desc, gte, sql, type SQL } from 'drizzle-orm';
 import { addDays, getRecordedDate, type LocalDate, type RecordedDateTime } from '@/core/calendar';
 import type { WeightEntry } from '@/core/model';
 import type { Database, UndoWrite } from './database';
@@ -98,10 +98,6 @@ export function findNearestWeightEntry(
     .limit(1)
     .all();
   return entry ?? null;
-}
-
-export function hasWeightEntriesBefore(database: Database, date: LocalDate): boolean {
-  return listNewestFirst(database, lt(measuredAt, date), 1).length > 0;
 }
 
 /** Newest first. `cursor` is the previous page's `nextCursor`, or `null` for the first page. */

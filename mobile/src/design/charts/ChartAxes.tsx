@@ -15,6 +15,7 @@ const MAX_LABEL_FONT_SCALE = 1.2;
 const LABEL_HEIGHT = Math.ceil(typography.micro.lineHeight * MAX_LABEL_FONT_SCALE);
 const MAX_DIGIT_WIDTH = 8;
 const TIME_LABEL_WIDTH = 80;
+export const TIME_AXIS_HEIGHT = spacing.xs + LABEL_HEIGHT;
 
 export function ChartLabel(props: TextProps): ReactElement {
   return (

@@ -16,7 +16,7 @@ interface DoseBandProps {
   scale: PlotScale;
 }
 
-const BAND_HEIGHT = 38;
+export const DOSE_BAND_HEIGHT = 38;
 const DOT_CENTER_Y = 28;
 const DOT_RADIUS = { min: 1.5, max: 3.5 };
 /** A step starts this far before its first dot, so that the dot is inside it. */
@@ -65,7 +65,7 @@ export function DoseBand({ markers, color, scale }: DoseBandProps): ReactElement
         );
       })}
       <View>
-        <Svg width={scale.width} height={BAND_HEIGHT}>
+        <Svg width={scale.width} height={DOSE_BAND_HEIGHT}>
           {markers.map((marker, index) => (
             <Circle
               key={index}
@@ -83,13 +83,13 @@ export function DoseBand({ markers, color, scale }: DoseBandProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  band: { height: BAND_HEIGHT },
+  band: { height: DOSE_BAND_HEIGHT },
   emptyBand: {
-    height: BAND_HEIGHT,
+    height: DOSE_BAND_HEIGHT,
     borderRadius: 10,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  step: { position: 'absolute', height: BAND_HEIGHT, borderRadius: 8 },
+  step: { position: 'absolute', height: DOSE_BAND_HEIGHT, borderRadius: 8 },
   label: { marginLeft: 4, marginTop: 4 },
 });

@@ -6,12 +6,15 @@ import type { DateRange } from '@/core/calendar';
 import type { Compound } from '@/core/model';
 import type { WeightPeriod } from '@/core/weightChart';
 import { IconButton } from '@/design/Button';
+import { TIME_AXIS_HEIGHT } from '@/design/charts/ChartAxes';
+import { PLOT_HEIGHT } from '@/design/charts/plotScale';
 import { useChartWidth } from '@/design/charts/useChartWidth';
 import { Row } from '@/design/Layout';
 import { Text } from '@/design/Text';
 import { spacing } from '@/design/tokens';
 import { useReducedMotion } from '@/design/useReducedMotion';
 import { useI18n } from '@/i18n/useI18n';
+import { DOSE_BAND_HEIGHT } from './DoseBand';
 import { WeightChart } from './WeightChart';
 import { WeightHeadline } from './WeightHeadline';
 
@@ -35,6 +38,8 @@ export function WeightChartPager({
   const [pageIndex, setPageIndex] = useState(0);
   const range = ranges[pageIndex];
   const lastPageIndex = ranges.length - 1;
+  // Reserved, so that the card does not collapse while a page is read.
+  const minHeight = PLOT_HEIGHT + (compound ? DOSE_BAND_HEIGHT : 0) + TIME_AXIS_HEIGHT;
 
   function scrollToPage(index: number): void {
     listRef.current?.scrollToIndex({ index, animated: !isMotionReduced });
@@ -61,7 +66,7 @@ export function WeightChartPager({
         keyExtractor={({ toDate }) => toDate}
         getItemLayout={(_, index) => ({ index, length: width, offset: index * width })}
         renderItem={({ item, index }) => (
-          <View aria-hidden={index !== pageIndex} style={{ width }}>
+          <View aria-hidden={index !== pageIndex} style={{ width, minHeight }}>
             <WeightChart range={item} compound={compound} />
           </View>
         )}
