@@ -49,8 +49,12 @@ export function summarizeAdherence(
       datedOutcomes.push({ date, outcome });
     }
   }
-  for (const log of uncountedLogs) {
-    datedOutcomes.push({ date: getRecordedDate(log.takenAt), outcome: log.status });
+  for (const { scheduledDate, takenAt, status } of uncountedLogs) {
+    const hasPassed = scheduledDate !== null && scheduledDate <= range.toDate;
+    datedOutcomes.push({
+      date: hasPassed ? scheduledDate : getRecordedDate(takenAt),
+      outcome: status,
+    });
   }
 
   const days = Array.from({ length: ADHERENCE_DAY_COUNT }, (_, dayIndex) => {

@@ -1,5 +1,4 @@
 import { addDays, type LocalDate } from './calendar';
-import type { Schedule } from './model';
 import { findStepOnDate, type AmountStep } from './occurrences';
 
 export interface TitrationStage extends AmountStep {
@@ -12,16 +11,20 @@ export type StepDateError = 'beforeStart' | 'duplicate';
 /** Only the date picker's starting point; it says nothing about when an amount should change. */
 const DEFAULT_STEP_INTERVAL_DAYS = 28;
 
-/** The starting amount and then each step, by date. A step on the start date replaces the first. */
+/**
+ * The starting amount and then each step, by date. The first is left out when a step on the start
+ * date replaces it, or when `amount` is `null` because the user has not entered it yet.
+ */
 export function listTitrationStages(
-  { startDate, amount }: Pick<Schedule, 'startDate' | 'amount'>,
+  { startDate, amount }: { startDate: LocalDate; amount: number | null },
   titrationSteps: readonly AmountStep[],
   today: LocalDate,
 ): TitrationStage[] {
   const startsWithStep = titrationSteps.some((step) => step.fromDate === startDate);
-  const stages = [...(startsWithStep ? [] : [{ fromDate: startDate, amount }]), ...titrationSteps];
+  const stages = [...titrationSteps];
+  if (amount !== null && !startsWithStep) stages.push({ fromDate: startDate, amount });
   stages.sort((a, b) => (a.fromDate < b.fromDate ? -1 : 1));
-  const currentStage = findStepOnDate(stages, today) ?? stages[0];
+  const currentStage = findStepOnDate(stages, startDate > today ? startDate : today);
   return stages.map((stage) => ({
     fromDate: stage.fromDate,
     amount: stage.amount,

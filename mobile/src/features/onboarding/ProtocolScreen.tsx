@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { TEMPLATE_CATEGORIES } from '@/core/compoundTemplates';
 import type { CompoundCategory } from '@/core/model';
-import { Button } from '@/design/Button';
+import { TextButton } from '@/design/Button';
 import { TouchableCard } from '@/design/Card';
 import { Column, Row } from '@/design/Layout';
 import { ScreenFrame } from '@/design/ScreenFrame';
@@ -29,19 +29,18 @@ export function ProtocolScreen(): ReactElement {
     updateSettings({ protocolType, tracksMorningErection: protocolType !== 'hrt' });
   }
 
-  const footer = (
-    <Column>
-      <Button
+  const header = (
+    <Row justify="flex-end" style={styles.header}>
+      <TextButton
         label={t('onboarding.protocol.skip')}
-        variant="secondary"
         onPress={() => chooseProtocol('other')}
+        style={styles.skip}
       />
-      <RestoreLink />
-    </Column>
+    </Row>
   );
 
   return (
-    <ScreenFrame footer={footer} hasBottomInset>
+    <ScreenFrame header={header} hasBottomInset>
       <Column gap="sm" style={styles.heading}>
         <Text variant="screenTitle" role="heading">
           {t('onboarding.protocol.title')}
@@ -69,12 +68,18 @@ export function ProtocolScreen(): ReactElement {
           </TouchableCard>
         ))}
       </Row>
+      <Column justify="flex-end" style={styles.restore}>
+        <RestoreLink />
+      </Column>
     </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingHorizontal: spacing.xs, paddingTop: spacing.xl, paddingBottom: spacing.sm },
+  header: { paddingHorizontal: 20, paddingVertical: spacing.lg },
+  skip: { justifyContent: 'flex-end' },
+  restore: { flexGrow: 1, paddingTop: spacing.sm },
+  heading: { paddingHorizontal: spacing.xs, paddingBottom: spacing.sm },
   card: { flexGrow: 1, alignItems: 'center', paddingHorizontal: spacing.md, paddingVertical: 20 },
   texts: { alignSelf: 'stretch' },
 });

@@ -205,6 +205,12 @@ describe('invalid input', () => {
 });
 
 describe('a stored schedule', () => {
+  test('keeps its steps on the ramp while the first amount is empty', async () => {
+    await openStoredSchedule({ titrationSteps: [step] });
+    await fillField('First amount', '');
+    expect(screen.getByLabelText(/^5\smg from Feb 8$/)).toBeOnTheScreen();
+  });
+
   test('keeps its steps when they are not opened', async () => {
     const { database } = await openStoredSchedule({ titrationSteps: [step] });
     await pickDateTime(/^Time/, '21:00');

@@ -118,7 +118,7 @@ export function ScheduleEditor({ compound, details }: ScheduleEditorProps): Reac
       />
       <TitrationCard
         input={input}
-        stages={amount === null ? [] : listTitrationStages({ startDate, amount }, steps, today)}
+        stages={listTitrationStages({ startDate, amount }, steps, today)}
         unit={compound.unit}
       />
       <SchedulePreview
