@@ -16,7 +16,7 @@ test('a fresh install reaches a logged dose that survives a reload', async ({ pa
   await setUpWeeklySchedule(page);
   await getButton(page, /^Log (dose|Tirzepatide)/).click();
   await getButton(page, 'Save dose').click();
-  await expect(page.getByText(/^Dose (saved|logged)/)).toBeVisible();
+  await expect(page.getByText('Tirzepatide logged')).toBeVisible();
 
   await page.reload();
   await getButton(page, 'Compounds').click();
