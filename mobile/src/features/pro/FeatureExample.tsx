@@ -2,7 +2,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import type { ComponentType, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path, Rect } from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 import { BrandMark } from '@/design/BrandMark';
 import { Card } from '@/design/Card';
 import { Icon } from '@/design/Icon';
@@ -14,10 +14,9 @@ import { Text } from '@/design/Text';
 import { useTheme } from '@/design/theme';
 import { radius, spacing } from '@/design/tokens';
 import { useI18n } from '@/i18n/useI18n';
-import { PRO_FEATURES, type ProFeature } from './proFeatures';
+import { PRO_FEATURES, type PromptedFeature } from './proFeatures';
 
 const CHART_VIEW_BOX = '0 0 260 80';
-const HISTORY_LINE = 'M2 10c22 0 26 12 48 13s24 14 48 15 22-5 42 4 30 12 52 13 36 9 66 9';
 const TREND_POINTS = [
   [8, 68],
   [89, 54],
@@ -28,26 +27,6 @@ const TORSO_PATHS = [
   'M12 110C10 84 12 62 28 57l14-5h16l14 5c16 5 18 27 16 53z',
   'M21 110c2-26-5-47 10-53l12-5h14l12 5c15 6 8 27 10 53z',
 ];
-
-function HistoryExample(): ReactElement {
-  const { t } = useI18n();
-  const { colors } = useTheme();
-  return (
-    <Card style={styles.card}>
-      <Text variant="bodyStrong">{t('pro.example.history')}</Text>
-      <View style={styles.chart}>
-        <Svg width="100%" height="100%" viewBox={CHART_VIEW_BOX}>
-          <Path d={`${HISTORY_LINE}V80H2z`} fill={colors.accent} opacity={0.12} />
-          <Rect x={240} width={20} height={80} rx={5} fill={colors.accent} opacity={0.18} />
-          <Path d={HISTORY_LINE} fill="none" stroke={colors.accent} strokeWidth={2.5} />
-        </Svg>
-      </View>
-      <Text variant="caption" color="secondaryText" align="right">
-        {t('pro.example.lastDays')}
-      </Text>
-    </Card>
-  );
-}
 
 function InsightsExample(): ReactElement {
   const { t } = useI18n();
@@ -132,8 +111,7 @@ function HealthExample(): ReactElement {
   );
 }
 
-const EXAMPLES: Record<ProFeature, ComponentType> = {
-  history: HistoryExample,
+const EXAMPLES: Record<PromptedFeature, ComponentType> = {
   insights: InsightsExample,
   labTrends: LabTrendsExample,
   photos: PhotosExample,
@@ -141,7 +119,7 @@ const EXAMPLES: Record<ProFeature, ComponentType> = {
 };
 
 /** A drawing of `feature` with made-up values. */
-export function FeatureExample({ feature }: { feature: ProFeature }): ReactElement {
+export function FeatureExample({ feature }: { feature: PromptedFeature }): ReactElement {
   const Example = EXAMPLES[feature];
   return <Example />;
 }

@@ -76,6 +76,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   header: {
     // Covers the seam that pixel rounding can leave above the gradient.
     marginBottom: -1,
+    zIndex: 1,
     paddingLeft: spacing.sm,
     paddingRight: 20,
     backgroundColor: colors.gradientStart,

@@ -1,5 +1,8 @@
+import { buildWeightEntry } from '@cadra/dev/testing/builders';
 import { flushUpdates, pressControl, renderApp } from '@cadra/dev/testing/renderApp';
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { saveRow } from '@/db/rows';
+import { weightEntries } from '@/db/schema';
 import { readSettings } from '@/db/settings';
 
 const url = '/paywall';
@@ -18,6 +21,17 @@ test('a purchase returns to the locked feature, now unlocked', async () => {
   await pressControl('Upgrade to Pro');
   await pressControl(SUBSCRIBE_YEARLY);
   expect(screen.getByText('No photos yet')).toBeOnTheScreen();
+});
+
+test('a purchase from the Timeline returns to it with the older entries', async () => {
+  const olderEntry = buildWeightEntry({ measuredAt: '2026-11-01T07:00:00+01:00' });
+  await renderApp({
+    url: '/timeline',
+    prepare: (database) => saveRow(database, weightEntries, olderEntry),
+  });
+  await pressControl(/^Older entries with Pro/);
+  await pressControl(SUBSCRIBE_YEARLY);
+  expect(await screen.findByText(/November 1/)).toBeOnTheScreen();
 });
 
 test('a purchase after a deep link opens its feature', async () => {

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StackScreen } from '@/features/common/StackScreen';
 import { useHasPro } from '@/features/common/useProAccess';
-import type { ProFeature } from './proFeatures';
+import type { PromptedFeature } from './proFeatures';
 import { UpgradePrompt } from './UpgradePrompt';
 
 interface ProGateProps {
-  feature: ProFeature;
+  feature: PromptedFeature;
   /** The screen's title while it is locked. */
   title: string;
   /** The whole screen. */

@@ -13,12 +13,12 @@ import { useTheme } from '@/design/theme';
 import { radius, spacing } from '@/design/tokens';
 import { useI18n } from '@/i18n/useI18n';
 import { FeatureExample } from './FeatureExample';
-import { PRO_FEATURES, type ProFeature } from './proFeatures';
+import { PRO_FEATURES, type PromptedFeature } from './proFeatures';
 
 const BENEFIT_KEYS = ['first', 'second', 'third'] as const;
 
 /** A card that takes the place of `feature` for a free user. The paywall returns to its screen. */
-export function UpgradePrompt({ feature }: { feature: ProFeature }): ReactElement {
+export function UpgradePrompt({ feature }: { feature: PromptedFeature }): ReactElement {
   const { t } = useI18n();
   const { colors } = useTheme();
   return (

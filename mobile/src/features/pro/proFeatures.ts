@@ -18,6 +18,9 @@ export const PRO_FEATURES = {
 
 export type ProFeature = keyof typeof PRO_FEATURES;
 
+/** The features with an `UpgradePrompt`. Hidden history is marked by `OlderEntriesRow` instead. */
+export type PromptedFeature = Exclude<ProFeature, 'history'>;
+
 export function listProFeatures(hasHealth: boolean): ProFeature[] {
   const features = Object.keys(PRO_FEATURES) as ProFeature[];
   return features.filter((feature) => hasHealth || feature !== 'health');

@@ -6,11 +6,6 @@ export const pro = {
       title: 'Full history',
       summary: 'Every entry and chart, beyond 30 days',
       headline: 'See your whole protocol',
-      benefits: {
-        first: 'Every dose, check-in, weight and lab',
-        second: 'Weight charts over months and years',
-        third: 'Your older entries are kept and ready',
-      },
     },
     insights: {
       title: 'AI insights',
@@ -55,11 +50,9 @@ export const pro = {
   },
   example: {
     label: 'Example',
-    history: 'Two years of weight',
-    lastDays: '30 days',
     insightTitle: 'Last 90 days',
     insight: 'Your energy was about one point higher on the two days after a dose.',
-    marker: 'Total testosterone',
+    marker: 'Example result',
     week: 'Week %{number}',
   },
   paywall: {
