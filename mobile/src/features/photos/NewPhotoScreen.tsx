@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { use, useEffect, useState, type ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod/v3';
 import { toRecordedDateTime } from '@/core/calendar';
@@ -58,7 +58,8 @@ function NewPhotoEditor(): ReactElement {
   const schema = createPhotoSchema(i18n).and(z.object({ captureUri: z.string().nullable() }));
   const editor = useEditor(schema, { captureUri: null, takenAt: '', note: '' });
   const { control, getValues, setValue } = editor.form;
-  const [captureUri, note] = useWatch({ control, name: ['captureUri', 'note'] });
+  const { isDirty } = useFormState({ control });
+  const captureUri = useWatch({ control, name: 'captureUri' });
   useCaptureCleanup(captureUri);
 
   function reviewCapture(uri: string): void {
@@ -80,7 +81,7 @@ function NewPhotoEditor(): ReactElement {
             />
           </CameraPermissionGate>
         )}
-        <DiscardGuard hasChanges={note !== ''} isClosing={editor.isClosing} />
+        <DiscardGuard hasChanges={isDirty} isClosing={editor.isClosing} />
       </>
     );
   }
@@ -90,9 +91,8 @@ function NewPhotoEditor(): ReactElement {
       editor={editor}
       title={t('photos.newTitle')}
       submitLabel={t('photos.save')}
-      onSubmit={async (values) => {
-        if (await addPhoto(captureUri, { takenAt: values.takenAt, note: values.note }))
-          editor.close();
+      onSubmit={async ({ takenAt, note }) => {
+        if (await addPhoto(captureUri, { takenAt, note })) editor.close();
       }}
     >
       <PhotoFrame uri={captureUri} accessibilityLabel={t('photos.photo')} style={styles.image} />
