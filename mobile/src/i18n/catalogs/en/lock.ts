@@ -17,7 +17,7 @@ export const lock = {
   },
   setting: {
     title: 'App lock',
-    subtitle: 'Locks at launch and after a minute away',
+    subtitle: 'Locks after a minute away',
     unavailable: 'Set a passcode on your phone first. App lock needs one.',
     failed: 'Your phone couldn’t confirm it’s you. App lock is unchanged.',
   },
