@@ -86,16 +86,12 @@ export function readDoseDefaults(
 /** Prefills a new log. `null` when the requested compound is missing or archived. */
 export function readDoseDraft(database: Database, request: DoseDraftRequest): DoseDraft | null {
   const { id, now } = request;
-  const currentDoses = listCurrentDoses(listTrackedSchedules(database, toLocalDate(now)), now);
   const requestedDose = request.link ? findOpenDose(database, request.link) : null;
   const compoundId = requestedDose?.compound.id ?? request.compoundId;
-  const compound = findDraftCompound(database, compoundId, findNearestDose(currentDoses, now));
+  const compound = findDraftCompound(database, compoundId, now);
   if (compound === null) return null;
 
-  const isBackFill =
-    requestedDose !== null &&
-    isOverdue(requestedDose, now) &&
-    (request.isBackFill || !currentDoses.map(getDoseKey).includes(getDoseKey(requestedDose)));
+  const isBackFill = requestedDose !== null && isEarlierOverdueDose(database, requestedDose, now);
   const takenAt = toRecordedDateTime(isBackFill ? requestedDose.dueAt : now);
   const link = requestedDose ? toOccurrenceLink(requestedDose) : undefined;
   // A back-filled dose was injected already, so a suggestion would record a guess.
@@ -118,15 +114,28 @@ function findOpenDose(database: Database, link: OccurrenceLink): ScheduledDose |
   return findOccurrenceLog(database, link) ? null : findScheduledDose(database, link);
 }
 
+function readCurrentDoses(database: Database, now: Date): ScheduledDose[] {
+  return listCurrentDoses(listTrackedSchedules(database, toLocalDate(now)), now);
+}
+
+/** Overdue, and no longer the dose that Today shows for its schedule. */
+function isEarlierOverdueDose(database: Database, dose: ScheduledDose, now: Date): boolean {
+  return (
+    isOverdue(dose, now) &&
+    !readCurrentDoses(database, now).map(getDoseKey).includes(getDoseKey(dose))
+  );
+}
+
 /** Without `compoundId`: the compound that is due, else the last one taken, else the first. */
 function findDraftCompound(
   database: Database,
   compoundId: string | undefined,
-  nearestDose: ScheduledDose | null,
+  now: Date,
 ): Compound | null {
   const compounds = listCompounds(database).filter(({ archived }) => !archived);
   const findById = (id: string | undefined) => compounds.find((compound) => compound.id === id);
   if (compoundId !== undefined) return findById(compoundId) ?? null;
+  const nearestDose = findNearestDose(readCurrentDoses(database, now), now);
   return (
     nearestDose?.compound ?? findById(findLatestDose(database)?.compoundId) ?? compounds[0] ?? null
   );
