@@ -1,5 +1,6 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ROTATION_DAYS_RANGE } from '@/core/limits';
 import { Button } from '@/design/Button';
 import { Chip } from '@/design/Chip';
@@ -42,19 +43,24 @@ export function RotationWindowRow(): ReactElement {
         <Text color="secondaryText">{t('doses.rotationWindow.hint')}</Text>
         <Row role="radiogroup" accessibilityLabel={title} gap="sm" wrap>
           {DAY_COUNTS.map((count) => (
-            <Chip
-              key={count}
-              label={t('doses.rotationWindow.dayCount', { count })}
-              background="field"
-              isSelected={count === rotationDays}
-              onPress={() => {
-                updateSettings({ rotationDays: count });
-                closeSheet();
-              }}
-            />
+            <View key={count} style={styles.cell}>
+              <Chip
+                label={t('doses.rotationWindow.dayCount', { count })}
+                background="field"
+                isSelected={count === rotationDays}
+                onPress={() => {
+                  updateSettings({ rotationDays: count });
+                  closeSheet();
+                }}
+              />
+            </View>
           ))}
         </Row>
       </Sheet>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  cell: { flexGrow: 1, minWidth: '22%' },
+});
