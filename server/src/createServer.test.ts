@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { buildLargestRequest, buildRequest, INSTALL_TOKEN } from '../../dev/server/buildRequests';
 import { setUpProxyFixture } from '../../dev/server/setUpProxyFixture';
+import { echoFindings } from '../../dev/server/startStandInModel';
 import { createHttpInsightsClient } from '../../mobile/src/services/insights/createHttpInsightsClient';
 
 const fixture = setUpProxyFixture();
@@ -126,6 +127,20 @@ describe('privacy', () => {
     await expect.poll(() => fixture.logLines).toHaveLength(5);
     expect(fixture.logLines.join()).not.toMatch(RegExp(`${INSTALL_TOKEN}|tirzepatide|127.0.0.1`));
   });
+});
+
+test('a shutdown lets an open request finish, then closes its connection', async () => {
+  const proxy = await fixture.startProxy();
+  let shutdown;
+  fixture.model.createReply = (modelRequest) => {
+    shutdown = proxy.close();
+    return echoFindings(modelRequest);
+  };
+
+  const response = await proxy.postInsights(request);
+  await shutdown;
+
+  expect([response.status, response.headers.get('connection')]).toEqual([200, 'close']);
 });
 
 describe('a database outage', () => {

@@ -63,6 +63,10 @@ export async function createServer(
   server.addHook('onResponse', async (request, { statusCode, elapsedTime }) => {
     request.log.info({ statusCode, milliseconds: Math.round(elapsedTime) }, 'Request completed');
   });
+  server.addHook('onSend', async (_request, reply) => {
+    // Otherwise a shutdown waits for the keep-alive timeout of each request that it let finish.
+    if (!server.server.listening) reply.header('connection', 'close');
+  });
   server.setErrorHandler(sendError);
   server.setNotFoundHandler(() => {
     throw new ApiError('notFound', 'The only route is POST /insights');

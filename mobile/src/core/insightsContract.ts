@@ -18,7 +18,17 @@ export const INSIGHTS_MINIMUMS = { checkInCount: 14, weightCount: 3, weightSpanD
 const LISTED_LAB_UNITS: string[] = Object.values(LAB_MARKER_UNITS).flat();
 
 /** Stands for a name that the user typed, which never leaves the phone. */
-const customKey = z.string().regex(/^custom[1-9]\d{0,3}$/);
+const CUSTOM_KEY_PATTERN = /^custom[1-9]\d{0,3}$/;
+
+function defineKey(listedKeys: string[]) {
+  return z
+    .string()
+    .refine(
+      (key) => listedKeys.includes(key) || CUSTOM_KEY_PATTERN.test(key),
+      'Expected a listed key, or custom1, custom2 and so on',
+    );
+}
+
 const dayOffset = z
   .number()
   .int()
@@ -28,7 +38,7 @@ const score = z.number().int().min(SCORE_RANGE.min).max(SCORE_RANGE.max);
 
 const dose = z.strictObject({
   dayOffset,
-  compound: z.enum(TEMPLATE_KEYS).or(customKey),
+  compound: defineKey(TEMPLATE_KEYS),
   amount: z.number().positive().max(MAX_AMOUNT),
   unit: z.enum(DOSE_UNITS),
 });
@@ -49,7 +59,7 @@ const weight = z.strictObject({
 
 const lab = z.strictObject({
   dayOffset,
-  marker: z.enum(LAB_MARKER_KEYS).or(customKey),
+  marker: defineKey(LAB_MARKER_KEYS),
   value: z.number().min(0).max(MAX_AMOUNT),
   /** `null` in place of a unit that the user typed. */
   unit: z

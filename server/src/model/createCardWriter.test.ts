@@ -18,7 +18,10 @@ test.each([
   ['is empty', buildCompletion({ content: ' \n' })],
   ['is empty', buildCompletion({ content: null })],
   ['exceeds 8000 characters', buildCompletion({ content: 'a'.repeat(8_001) })],
-  ['has a name, date or weight that is not in the findings', buildCompletion({ content: 'Mood rose with {semaglutide}.' })],
+  [
+    'has a name, date or weight that is not in the findings',
+    buildCompletion({ content: 'Mood rose with {semaglutide}.' }),
+  ],
   ['is not a chat completion', { body: { choices: [] } }],
   ['is not a chat completion', { body: 'Sign in' }],
 ])('a reply that %s gets 502 (case %#)', async (problem, reply) => {

@@ -1,18 +1,17 @@
 import { linearRegression, linearRegressionLine } from 'simple-statistics';
 import type { Candidate } from './Pattern';
 import { MIN_SAMPLE_SIZE, type ScoreSeries } from './scoreSeries';
-import { calculateCorrelation, testAssociation, type Point } from './testAssociation';
+import { hasVaryingPredictor, testAssociation, type Point } from './testAssociation';
 
 /** Tests whether `predictor` on one day goes with `outcome` on the next. */
 export function compareLaggedScores(predictor: ScoreSeries, outcome: ScoreSeries): Candidate[] {
-  const predictorByDay = indexByDay(predictor);
-  const outcomeByDay = indexByDay(outcome);
-  const rows = outcome.scores.flatMap(({ dayOffset, detrendedValue }) => {
-    const previousPredictor = predictorByDay.get(dayOffset - 1);
-    const previousOutcome = outcomeByDay.get(dayOffset - 1);
-    if (previousPredictor === undefined || previousOutcome === undefined) return [];
-    return [{ previousPredictor, previousOutcome, detrendedValue }];
-  });
+  const rows = [];
+  for (const { dayOffset, detrendedValue } of outcome.scores) {
+    const previousPredictor = predictor.scoresByDay.get(dayOffset - 1)?.detrendedValue;
+    const previousOutcome = outcome.scoresByDay.get(dayOffset - 1)?.detrendedValue;
+    if (previousPredictor === undefined || previousOutcome === undefined) continue;
+    rows.push({ previousPredictor, previousOutcome, detrendedValue });
+  }
   if (rows.length < MIN_SAMPLE_SIZE) return [];
 
   // Scores of one day move together, and each carries over to the next day. Only the part of the
@@ -24,7 +23,7 @@ export function compareLaggedScores(predictor: ScoreSeries, outcome: ScoreSeries
     row.previousPredictor - getSharedPart(row.previousOutcome),
     row.detrendedValue,
   ]);
-  if (calculateCorrelation(points) === 0) return [];
+  if (!hasVaryingPredictor(points)) return [];
 
   return [
     {
@@ -39,8 +38,4 @@ export function compareLaggedScores(predictor: ScoreSeries, outcome: ScoreSeries
       },
     },
   ];
-}
-
-function indexByDay({ scores }: ScoreSeries): Map<number, number> {
-  return new Map(scores.map((score) => [score.dayOffset, score.detrendedValue]));
 }

@@ -15,6 +15,7 @@ export interface ScoreSeries {
   metric: CheckInMetric;
   /** In day order. */
   scores: Score[];
+  scoresByDay: Map<number, Score>;
 }
 
 export const MIN_SAMPLE_SIZE = INSIGHTS_MINIMUMS.checkInCount;
@@ -37,7 +38,9 @@ export function listScoreSeries(checkIns: InsightsCheckIn[]): ScoreSeries[] {
       value,
       detrendedValue: value - getDrift(dayOffset),
     }));
-    return [{ metric, scores }];
+    return [
+      { metric, scores, scoresByDay: new Map(scores.map((score) => [score.dayOffset, score])) },
+    ];
   });
 }
 

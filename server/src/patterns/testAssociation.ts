@@ -2,8 +2,8 @@ import {
   errorFunction,
   linearRegression,
   linearRegressionLine,
-  sampleCorrelation,
-  variance,
+  sampleCovariance,
+  sampleVariance,
 } from 'simple-statistics';
 import { listAdjacentPairs } from './collections';
 
@@ -15,12 +15,18 @@ const MAX_AUTOCORRELATION = 0.95;
 /** Fisher's transformation takes 3; differencing and estimating the autocorrelation take 2. */
 const LOST_DEGREES_OF_FREEDOM = 5;
 
+export function hasVaryingPredictor(points: Point[]): boolean {
+  return sampleVariance(points.map((point) => point[0])) >= MIN_VARIANCE;
+}
+
 /** Pearson's correlation, or 0 when either coordinate is constant. */
 export function calculateCorrelation(points: Point[]): number {
   const predictors = points.map((point) => point[0]);
   const outcomes = points.map((point) => point[1]);
-  if (variance(predictors) < MIN_VARIANCE || variance(outcomes) < MIN_VARIANCE) return 0;
-  return Math.max(-1, Math.min(1, sampleCorrelation(predictors, outcomes)));
+  const varianceProduct = sampleVariance(predictors) * sampleVariance(outcomes);
+  if (varianceProduct < MIN_VARIANCE) return 0;
+  const correlation = sampleCovariance(predictors, outcomes) / Math.sqrt(varianceProduct);
+  return Math.max(-1, Math.min(1, correlation));
 }
 
 /**
