@@ -1,4 +1,4 @@
-import type { LocaleSettings } from '@/services/locale/DeviceLocale';
+import type { LocaleSettings } from '@/core/localeSettings';
 
 /** TypeScript's library does not declare `getWeekInfo` yet. `firstDay` is 1 (Monday) to 7. */
 type LocaleWithWeekInfo = Intl.Locale & { getWeekInfo?(): { firstDay: number } };

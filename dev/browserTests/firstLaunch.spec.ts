@@ -1,16 +1,6 @@
-import { expect, test, type Page } from '@playwright/test';
-import { getButton, openApp } from './openApp';
-
-async function setUpWeeklySchedule(page: Page): Promise<void> {
-  await openApp(page, '/');
-  await getButton(page, 'I understand and accept').click();
-  await getButton(page, 'GLP-1').click();
-  await getButton(page, /Tirzepatide/).click();
-  await getButton(page, 'Save and add a schedule').click();
-  await page.getByRole('checkbox', { name: 'Monday' }).click();
-  await page.getByLabel('Amount', { exact: true }).fill('2.5');
-  await getButton(page, 'Save schedule').click();
-}
+import { expect, test } from '@playwright/test';
+import { getButton } from './openApp';
+import { setUpWeeklySchedule } from './setUpWeeklySchedule';
 
 test('a fresh install reaches a logged dose that survives a reload', async ({ page }) => {
   await setUpWeeklySchedule(page);

@@ -1,5 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 import { getButton, openApp } from './openApp';
+import { setUpWeeklySchedule } from './setUpWeeklySchedule';
 
 const LOCAL_PROTOCOLS = ['blob:', 'data:'];
 const STACK_ROUTES = [
@@ -38,14 +39,7 @@ async function pressAndDownload(page: Page, name: string): Promise<void> {
 }
 
 test('setting up and logging a protocol makes no outside request', async ({ page }) => {
-  await openApp(page, '/?menu=0');
-  await getButton(page, 'I understand and accept').click();
-  await getButton(page, /^GLP-1/).click();
-  await getButton(page, 'Add Tirzepatide').click();
-  await getButton(page, 'Save and add a schedule').click();
-  await page.getByRole('checkbox', { name: 'Monday' }).click();
-  await page.getByRole('textbox', { name: /^Amount/ }).fill('2.5');
-  await getButton(page, 'Save schedule').click();
+  await setUpWeeklySchedule(page);
   await getButton(page, /^Log dose: Tirzepatide/).click();
   await getButton(page, 'Save dose').click();
   await expect(page.getByText('All done for today')).toBeVisible();

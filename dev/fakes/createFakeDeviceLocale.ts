@@ -1,4 +1,5 @@
-import type { DeviceLocale, LocaleSettings } from '@/services/locale/DeviceLocale';
+import type { LocaleSettings } from '@/core/localeSettings';
+import type { DeviceLocale } from '@/services/locale/DeviceLocale';
 
 export interface FakeDeviceLocale extends DeviceLocale {
   restartCount: number;

@@ -16,6 +16,7 @@ export interface DateRange {
   toDate: LocalDate;
 }
 
+export const DAYS_PER_WEEK = 7;
 export const MILLISECONDS_PER_MINUTE = 60_000;
 export const MILLISECONDS_PER_HOUR = 60 * MILLISECONDS_PER_MINUTE;
 export const MILLISECONDS_PER_DAY = 24 * MILLISECONDS_PER_HOUR;
@@ -42,7 +43,7 @@ export function countDaysBetween(fromDate: LocalDate, toDate: LocalDate): number
 
 /** Returns 0 (Sunday) to 6. */
 export function getWeekday(date: LocalDate): number {
-  return (((toEpochDay(date) + EPOCH_WEEKDAY) % 7) + 7) % 7;
+  return (((toEpochDay(date) + EPOCH_WEEKDAY) % DAYS_PER_WEEK) + DAYS_PER_WEEK) % DAYS_PER_WEEK;
 }
 
 /** Records `instant` with the device's current UTC offset. */

@@ -1,4 +1,11 @@
-import { addDays, countDaysBetween, getWeekday, type DateRange, type LocalDate } from './calendar';
+import {
+  addDays,
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  getWeekday,
+  type DateRange,
+  type LocalDate,
+} from './calendar';
 import type { CheckIn, CheckInMetric } from './model';
 
 export interface ScoreAverage {
@@ -6,8 +13,6 @@ export interface ScoreAverage {
   average: number | null;
   checkInCount: number;
 }
-
-export const DAYS_PER_WEEK = 7;
 
 /** A check-in later than this after a dose belongs to a break, not to the dose's cycle. */
 export const MAX_CYCLE_DAY = 13;

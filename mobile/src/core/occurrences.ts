@@ -1,5 +1,6 @@
 import {
   addDays,
+  DAYS_PER_WEEK,
   fromEpochDay,
   getWeekday,
   toEpochDay,
@@ -30,8 +31,6 @@ interface NextOccurrencesQuery {
   after: Date;
   count: number;
 }
-
-const DAYS_PER_WEEK = 7;
 
 /** The step with the latest `fromDate` on or before `date`. The steps may be in any order. */
 export function findStepOnDate<Step extends AmountStep>(

@@ -1,5 +1,5 @@
-import { and, asc, between, desc, gte, sql, type SQL } from 'drizzle-orm';
-import { addDays, getRecordedDate, type LocalDate, type RecordedDateTime } from '@/core/calendar';
+import { and, asc, desc, gte, sql, type SQL } from 'drizzle-orm';
+import type { LocalDate } from '@/core/calendar';
 import type { WeightEntry } from '@/core/model';
 import type { Database, UndoWrite } from './database';
 import { deleteRow, findRow, saveRow } from './rows';
@@ -70,31 +70,6 @@ export function findEarliestWeightEntry(
     .from(weightEntries)
     .where(isInHistory(startDate))
     .orderBy(asc(measuredAt), asc(id))
-    .limit(1)
-    .all();
-  return entry ?? null;
-}
-
-export function findPreviousWeightEntry(
-  database: Database,
-  entry: WeightCursor,
-  startDate: LocalDate | null = null,
-): WeightEntry | null {
-  return listNewestFirst(database, and(isBefore(entry), isInHistory(startDate)), 1)[0] ?? null;
-}
-
-/** The entry nearest in elapsed time to `dateTime`, at most `maxDayCount` calendar days away. */
-export function findNearestWeightEntry(
-  database: Database,
-  dateTime: RecordedDateTime,
-  maxDayCount: number,
-): WeightEntry | null {
-  const date = getRecordedDate(dateTime);
-  const [entry] = database
-    .select()
-    .from(weightEntries)
-    .where(between(measuredAt, addDays(date, -maxDayCount), addDays(date, maxDayCount + 1)))
-    .orderBy(sql`abs(julianday(${measuredAt}) - julianday(${dateTime}))`)
     .limit(1)
     .all();
   return entry ?? null;

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
-import { addDays, type DateRange } from '@/core/calendar';
-import { DAYS_PER_WEEK, getWeekStartDate } from '@/core/checkInAverages';
+import { addDays, DAYS_PER_WEEK, type DateRange } from '@/core/calendar';
+import { getWeekStartDate } from '@/core/checkInAverages';
 import { CHECK_IN_METRICS, type CheckInMetric } from '@/core/model';
 import { readCheckInHistory, type CheckInHistory } from '@/db/checkInHistory';
 import { IconButton } from '@/design/Button';

@@ -22,7 +22,7 @@ export function createQueryClient(): QueryClient {
     defaultOptions: {
       // Reads are local and take milliseconds, so nothing is cached for a closed screen.
       queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 },
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: { networkMode: 'always' },
     },
   });
 }

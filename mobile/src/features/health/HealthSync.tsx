@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useLayoutEffect, useRef, type ReactElement } from 'react';
-import { MILLISECONDS_PER_MINUTE } from '@/core/calendar';
 import { useNotifyLogbookChanged } from '@/features/common/logbookChanges';
 import { logError } from '@/features/common/logError';
 import { useHasPendingUndo, useShowToast } from '@/features/common/toasts';
@@ -40,8 +39,6 @@ function SyncRunner({ health }: { health: HealthClient }): null {
     mutationKey: SYNC_MUTATION_KEY,
     // Mutations with the same scope run one at a time.
     scope: { id: 'health' },
-    // With the default of 0, a pending call that a newer one replaced would poll without pause.
-    gcTime: MILLISECONDS_PER_MINUTE,
     mutationFn: (options: SyncOptions) => {
       const isUndoPending = () => hasPendingUndoRef.current;
       return syncWeights({ database, health, createId, isUndoPending }, options);

@@ -1,5 +1,4 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { MILLISECONDS_PER_MINUTE } from '@/core/calendar';
 import { useNotifyLogbookChanged } from '@/features/common/logbookChanges';
 import { logError } from '@/features/common/logError';
 import { useShowToast } from '@/features/common/toasts';
@@ -19,8 +18,6 @@ export function useStoreMutation<Result, Input = void>(
   const notifyLogbookChanged = useNotifyLogbookChanged();
   return useMutation({
     scope: STORE_SCOPE,
-    // With the default of 0, a pending call that a newer one replaced would poll without pause.
-    gcTime: MILLISECONDS_PER_MINUTE,
     mutationFn: (input: Input) => callStore(services, input),
     onSuccess: () => notifyLogbookChanged(),
     onError: (error) => logError(error),

@@ -1,4 +1,4 @@
-import type { LocalDate } from '@/core/calendar';
+import { DAYS_PER_WEEK, type LocalDate } from '@/core/calendar';
 import type { Schedule } from '@/core/model';
 import { getAmountOnDate } from '@/core/occurrences';
 import type { ScheduleDetails } from '@/core/scheduleDetails';
@@ -14,7 +14,6 @@ const WEEKDAY_KEYS = [
   'friday',
   'saturday',
 ] as const;
-const DAYS_PER_WEEK = WEEKDAY_KEYS.length;
 const MONDAY_TO_FRIDAY = '1,2,3,4,5';
 
 /** The seven weekdays in the order of the device's calendar. */

@@ -7,8 +7,6 @@ export interface DateTimeInputProps {
   minimumDate?: Date;
   maximumDate?: Date;
   accessibilityLabel: string;
-  /** BCP 47 tag. */
-  locale: string;
   uses24HourClock: boolean;
   accentColor: string;
   onChange(value: Date): void;

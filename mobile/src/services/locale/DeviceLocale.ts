@@ -1,7 +1,5 @@
 import type { LocaleSettings } from '@/core/localeSettings';
 
-export type { LocaleSettings };
-
 export interface DeviceLocale {
   readSettings(): LocaleSettings;
   /** Restarts the JavaScript runtime, the only way that Hermes picks up a new time zone. */

@@ -17,7 +17,7 @@ export interface DateTimePickerProps extends Pick<
 /** The phone's own picker, open while it is mounted. */
 export function DateTimePicker({ title, ...input }: DateTimePickerProps): ReactElement | null {
   const { DateTimeInput } = useServices();
-  const { t, localeTag, uses24HourClock } = useI18n();
+  const { t, uses24HourClock } = useI18n();
   const { colors } = useTheme();
   if (use(LockedContext)) return null;
 
@@ -36,7 +36,6 @@ export function DateTimePicker({ title, ...input }: DateTimePickerProps): ReactE
     <DateTimeInput
       {...input}
       accessibilityLabel={title}
-      locale={localeTag}
       uses24HourClock={uses24HourClock}
       accentColor={colors.accent}
       renderSheet={(picker) => (
