@@ -7,6 +7,7 @@ import { ConfirmSheet } from '../common/ConfirmSheet';
 import { useServices } from '../common/useServices';
 import { TaskProgress } from './TaskProgress';
 import { useProgressTask } from './useProgressTask';
+import { useWaitUntilUnlocked } from './useWaitUntilUnlocked';
 
 interface ShareFileSheetProps {
   isVisible: boolean;
@@ -35,9 +36,12 @@ export function ShareFileSheet({
   const { t } = useI18n();
   const { fileExchange } = useServices();
   const { state, start, reset } = useProgressTask();
+  const waitUntilUnlocked = useWaitUntilUnlocked();
 
   async function writeAndShare(reportProgress: ReportProgress): Promise<void> {
     const fileName = await writeFile(reportProgress);
+    // The share sheet would open above the lock screen and hand the logbook to anyone.
+    await waitUntilUnlocked();
     await reportProgress(1);
     // This sheet stays open meanwhile: on iOS, closing a modal closes the share sheet above it.
     await fileExchange.shareExport(fileName);

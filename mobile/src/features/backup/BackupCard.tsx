@@ -23,7 +23,7 @@ import { writeBackup } from './writeBackup';
 export function BackupCard(): ReactElement {
   const i18n = useI18n();
   const { t, formatDay } = i18n;
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const services = useServices();
   const today = useToday();
   const { lastBackupAt } = useSettings();
@@ -55,7 +55,7 @@ export function BackupCard(): ReactElement {
       <Button
         label={t('backup.card.action')}
         icon={Share}
-        variant="secondary"
+        variant={isDark ? 'primary' : 'secondary'}
         onPress={() => setIsSheetVisible(true)}
       />
       <ShareFileSheet
