@@ -1,11 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
+import { downloadFile } from './downloadFile';
 import { getButton, openApp } from './openApp';
-
-async function downloadFile(page: Page, buttonName: string): Promise<string> {
-  const download = page.waitForEvent('download');
-  await getButton(page, buttonName).click();
-  return (await download).path();
-}
 
 async function chooseFile(page: Page, filePath: string): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');

@@ -1,4 +1,5 @@
 import { expect, test, type Page } from '@playwright/test';
+import { downloadFile } from './downloadFile';
 import { getButton, openApp } from './openApp';
 import { setUpWeeklySchedule } from './setUpWeeklySchedule';
 
@@ -32,12 +33,6 @@ async function openTab(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name, exact: true }).click();
 }
 
-async function pressAndDownload(page: Page, name: string): Promise<void> {
-  const download = page.waitForEvent('download');
-  await getButton(page, name).click();
-  await download;
-}
-
 test('setting up and logging a protocol makes no outside request', async ({ page }) => {
   await setUpWeeklySchedule(page);
   await getButton(page, /^Log dose: Tirzepatide/).click();
@@ -63,9 +58,9 @@ test('a check-in and a weight make no outside request', async ({ page }) => {
 test('an export and a backup make no outside request', async ({ page }) => {
   await openApp(page, '/settings?scenario=trt');
   await getButton(page, /^Export CSV/).click();
-  await pressAndDownload(page, 'Create export');
+  await downloadFile(page, 'Create export');
   await getButton(page, 'Back up now').click();
-  await pressAndDownload(page, 'Create backup');
+  await downloadFile(page, 'Create backup');
 
   expect(outsideUrls).toEqual([]);
 });
