@@ -41,8 +41,9 @@ export function listDayDoses(
   return days;
 }
 
-function isLogOnDate({ takenAt, scheduledDate }: DoseLog, date: LocalDate): boolean {
-  return getRecordedDate(takenAt) === date || scheduledDate === date;
+/** A log keeps its `scheduledDate` when its schedule is deleted, but no longer clears that date. */
+function isLogOnDate({ takenAt, scheduleId, scheduledDate }: DoseLog, date: LocalDate): boolean {
+  return getRecordedDate(takenAt) === date || (scheduleId !== null && scheduledDate === date);
 }
 
 function getDayStatus(openDoses: ScheduledDose[], logs: CompoundDoseLog[], now: Date): DayStatus {
