@@ -16,7 +16,7 @@ export function listUnexportedEntries(database: Database): WeightEntry[] {
 
 export function recordExports(database: Database, entryIds: string[]): void {
   const rows = entryIds.map((id) => ({ id }));
-  insertRows(database, healthExports, rows);
+  runTransaction(database, (transaction) => insertRows(transaction, healthExports, rows));
 }
 
 /** The `sampleIds` that no earlier sync has handled. One JSON parameter holds any number of them. */
