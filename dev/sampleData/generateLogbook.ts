@@ -26,11 +26,15 @@ export interface SampleLogbook {
   labResults: LabResult[];
 }
 
-const SEED = 20_270_111;
+const DEFAULT_SEED = 20_270_111;
 
 /** Generates `protocol.dayCount` days of history. Nothing is recorded on `today` itself. */
-export function generateLogbook(protocol: SampleProtocol, today: LocalDate): SampleLogbook {
-  const drawNumber = createRandom(SEED);
+export function generateLogbook(
+  protocol: SampleProtocol,
+  today: LocalDate,
+  seed = DEFAULT_SEED,
+): SampleLogbook {
+  const drawNumber = createRandom(seed);
   const startDate = addDays(today, -protocol.dayCount);
   const period = { fromDate: startDate, toDate: today };
   const compounds = protocol.compounds.map((sample) => generateCompound(sample, startDate));
