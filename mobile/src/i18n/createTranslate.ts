@@ -1,8 +1,9 @@
 import { I18n } from 'i18n-js';
+import type { Language } from '@/core/languages';
 import type { Translate } from './catalogTypes';
-import { LANGUAGE_SUPPORT, type SupportedLanguage } from './languageSupport';
+import { LANGUAGE_SUPPORT } from './languageSupport';
 
-export function createTranslate(language: SupportedLanguage): Translate {
+export function createTranslate(language: Language): Translate {
   const { loadCatalog, getPluralCategory } = LANGUAGE_SUPPORT[language];
   const i18n = new I18n({ [language]: loadCatalog() }, { locale: language });
   i18n.pluralization.register(language, (_, count) => [getPluralCategory(count), 'other']);

@@ -1,6 +1,5 @@
 import * as plurals from 'make-plural/cardinals';
-import type { Language } from '@/core/languages';
-import { en } from './catalogs/en';
+import { LANGUAGES, type Language } from '@/core/languages';
 import type { Catalog } from './catalogTypes';
 
 interface LanguageSupport {
@@ -8,14 +7,24 @@ interface LanguageSupport {
   getPluralCategory: (count: number) => string;
 }
 
-export const LANGUAGE_SUPPORT = {
-  en: { loadCatalog: () => en, getPluralCategory: plurals.en },
-} satisfies Partial<Record<Language, LanguageSupport>>;
-
-export type SupportedLanguage = keyof typeof LANGUAGE_SUPPORT;
+/* eslint-disable @typescript-eslint/no-require-imports -- an import would evaluate every catalog */
+export const LANGUAGE_SUPPORT: Record<Language, LanguageSupport> = {
+  en: { loadCatalog: () => require('./catalogs/en').en, getPluralCategory: plurals.en },
+  ja: { loadCatalog: () => require('./catalogs/ja').ja, getPluralCategory: plurals.ja },
+  'zh-Hans': {
+    loadCatalog: () => require('./catalogs/zh-Hans').zhHans,
+    getPluralCategory: plurals.zh,
+  },
+  de: { loadCatalog: () => require('./catalogs/de').de, getPluralCategory: plurals.de },
+  fr: { loadCatalog: () => require('./catalogs/fr').fr, getPluralCategory: plurals.fr },
+  ko: { loadCatalog: () => require('./catalogs/ko').ko, getPluralCategory: plurals.ko },
+  es: { loadCatalog: () => require('./catalogs/es').es, getPluralCategory: plurals.es },
+  'pt-BR': { loadCatalog: () => require('./catalogs/pt-BR').ptBR, getPluralCategory: plurals.pt },
+};
+/* eslint-enable @typescript-eslint/no-require-imports */
 
 export interface LanguageChoice {
-  language: SupportedLanguage;
+  language: Language;
   /** The device's own tag for the language, which carries the regional date formats. */
   localeTag: string;
 }
@@ -26,9 +35,8 @@ function getLanguageCode(languageTag: string): string | undefined {
 
 /** Takes the first of `languageTags` that has a catalog in any region, or else English. */
 export function selectLanguage(languageTags: string[]): LanguageChoice {
-  const languages = Object.keys(LANGUAGE_SUPPORT) as SupportedLanguage[];
   for (const localeTag of languageTags) {
-    const language = languages.find((tag) => getLanguageCode(tag) === getLanguageCode(localeTag));
+    const language = LANGUAGES.find((tag) => getLanguageCode(tag) === getLanguageCode(localeTag));
     if (language) return { language, localeTag };
   }
   return { language: 'en', localeTag: 'en' };
