@@ -186,8 +186,8 @@ export function countRows(tables: Record<TableName, unknown[]>): number {
   return TABLE_NAMES.reduce((rowCount, tableName) => rowCount + tables[tableName].length, 0);
 }
 
-export function* iteratePages<Row>(rows: Row[], pageSize = PAGE_ROW_COUNT): Generator<Row[]> {
-  for (let offset = 0; offset < rows.length; offset += pageSize) {
-    yield rows.slice(offset, offset + pageSize);
+export function* iteratePages<Row>(rows: Row[]): Generator<Row[]> {
+  for (let offset = 0; offset < rows.length; offset += PAGE_ROW_COUNT) {
+    yield rows.slice(offset, offset + PAGE_ROW_COUNT);
   }
 }

@@ -38,9 +38,7 @@ export function readCompoundOverview(
   const compound = findCompound(database, compoundId);
   if (compound === null) return null;
   const schedules = listCompoundSchedules(database, compoundId);
-  const trackedSchedules = listTrackedSchedules(database, toLocalDate(now)).filter(
-    ({ schedule }) => schedule.compoundId === compoundId,
-  );
+  const trackedSchedules = listTrackedSchedules(database, toLocalDate(now), compoundId);
   const firstLogDate = findFirstLogDate(database, compoundId);
   const logs = listRecentDoseLogs(database, compoundId, {
     fromDate: historyStartDate,

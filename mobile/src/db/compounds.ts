@@ -1,19 +1,23 @@
 import { eq, sql } from 'drizzle-orm';
 import { getRecordedDate, type LocalDate } from '@/core/calendar';
 import type { Compound } from '@/core/model';
-import { combineUndoWrites, type Database, type UndoWrite } from './database';
+import { cacheStatement, combineUndoWrites, type Database, type UndoWrite } from './database';
 import { deleteRow, findRow, saveRow } from './rows';
 import { listCompoundSchedules } from './schedules';
 import { deleteSchedule } from './scheduleWrites';
 import { compounds, doseLogs, schedules, vials } from './schema';
 
-/** Every compound, archived ones included, ordered by name. */
-export function listCompounds(database: Database): Compound[] {
-  return database
+const getCompoundsStatement = cacheStatement((database) =>
+  database
     .select()
     .from(compounds)
     .orderBy(sql`${compounds.name} COLLATE NOCASE`, compounds.id)
-    .all();
+    .prepare(),
+);
+
+/** Every compound, archived ones included, ordered by name. */
+export function listCompounds(database: Database): Compound[] {
+  return getCompoundsStatement(database).all();
 }
 
 export function findCompound(database: Database, id: string): Compound | null {

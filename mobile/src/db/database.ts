@@ -17,6 +17,21 @@ export function runTransaction<Result>(
   return database.transaction(write) as Result;
 }
 
+/**
+ * Returns a getter for the prepared statement of each database. On an interpreter, Drizzle takes
+ * longer to build a query's SQL than SQLite takes to run it.
+ */
+export function cacheStatement<Statement>(
+  prepareStatement: (database: Database) => Statement,
+): (database: Database) => Statement {
+  const statements = new WeakMap<Database, Statement>();
+  return (database) => {
+    const statement = statements.get(database) ?? prepareStatement(database);
+    statements.set(database, statement);
+    return statement;
+  };
+}
+
 /** Combines the undo functions of consecutive writes; they run in reverse order. */
 export function combineUndoWrites(undoWrites: UndoWrite[]): UndoWrite {
   return (database) => [...undoWrites].reverse().forEach((undoWrite) => undoWrite(database));

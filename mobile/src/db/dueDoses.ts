@@ -1,4 +1,4 @@
-import { and, desc, eq, gte, inArray, lt, lte, ne } from 'drizzle-orm';
+import { and, desc, eq, gte, inArray, lt, lte, ne, sql } from 'drizzle-orm';
 import { addDays, toInstant, toLocalDate, type LocalDate } from '@/core/calendar';
 import {
   findPreselectedDose,
@@ -16,7 +16,7 @@ import { INTERVAL_DAYS_RANGE } from '@/core/limits';
 import type { DoseLog } from '@/core/model';
 import { getAmountOnDate } from '@/core/occurrences';
 import type { ScheduleDetails } from '@/core/scheduleDetails';
-import { combineUndoWrites, type Database, type UndoWrite } from './database';
+import { cacheStatement, combineUndoWrites, type Database, type UndoWrite } from './database';
 import { saveRow } from './rows';
 import { findSchedule, listActiveSchedules } from './schedules';
 import { doseLogs, schedules as schedulesTable } from './schema';
@@ -42,8 +42,12 @@ interface ClearedDatesQuery {
 }
 
 /** The active schedules, with everything cleared from their lookback dates on. */
-export function listTrackedSchedules(database: Database, today: LocalDate): TrackedSchedule[] {
-  return attachClearedDates(database, listActiveSchedules(database), { today });
+export function listTrackedSchedules(
+  database: Database,
+  today: LocalDate,
+  compoundId?: string,
+): TrackedSchedule[] {
+  return attachClearedDates(database, listActiveSchedules(database, compoundId), { today });
 }
 
 export function readDueDoses(database: Database, now: Date): DueDoses {
@@ -67,11 +71,11 @@ export function readOccurrenceChoices(
 ): OccurrenceChoices {
   const today = toLocalDate(takenAt);
   const toDate = addDays(today, INTERVAL_DAYS_RANGE.max);
-  const schedules = attachClearedDates(
-    database,
-    listActiveSchedules(database).filter(({ compound }) => compound.id === compoundId),
-    { today, toDate, excludedLogId: editedLogId },
-  );
+  const schedules = attachClearedDates(database, listActiveSchedules(database, compoundId), {
+    today,
+    toDate,
+    excludedLogId: editedLogId,
+  });
   const passedDoses = schedules
     .flatMap((tracked) =>
       listOpenDoses([tracked], {
@@ -104,25 +108,28 @@ export function findScheduledDose(
   };
 }
 
-/** The schedule's last taken dose before `dose`, which the "New step" notice compares with. */
-export function findLastTakenAmount(
-  database: Database,
-  { schedule, date }: ScheduledDose,
-): Pick<DoseLog, 'amount' | 'unit'> | null {
-  const [lastTaken] = database
+const getLastTakenStatement = cacheStatement((database) =>
+  database
     .select({ amount: doseLogs.amount, unit: doseLogs.unit })
     .from(doseLogs)
     .where(
       and(
-        eq(doseLogs.scheduleId, schedule.id),
-        lt(doseLogs.scheduledDate, date),
+        eq(doseLogs.scheduleId, sql.placeholder('scheduleId')),
+        lt(doseLogs.scheduledDate, sql.placeholder('date')),
         eq(doseLogs.status, 'taken'),
       ),
     )
     .orderBy(desc(doseLogs.scheduledDate))
     .limit(1)
-    .all();
-  return lastTaken ?? null;
+    .prepare(),
+);
+
+/** The schedule's last taken dose before `dose`, which the "New step" notice compares with. */
+export function findLastTakenAmount(
+  database: Database,
+  { schedule, date }: ScheduledDose,
+): Pick<DoseLog, 'amount' | 'unit'> | null {
+  return getLastTakenStatement(database).all({ scheduleId: schedule.id, date })[0] ?? null;
 }
 
 /** Runs one statement for any number of schedules. */

@@ -1,12 +1,12 @@
-import { eq } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import type { UntypedRow } from '@/core/logbook';
 import type { Database, UndoWrite } from './database';
 
 type EntityTable = SQLiteTable & { id: SQLiteColumn };
 type Row<Table extends SQLiteTable> = Table['$inferSelect'];
 
-/** Keeps a statement of the widest table far below SQLite's limit of 32,766 parameters. */
-const INSERT_BATCH_SIZE = 500;
+const INSERT_BATCH_SIZE = 50;
 
 export function findRow<Table extends EntityTable>(
   database: Database,
@@ -44,9 +44,38 @@ export function insertRows<Table extends SQLiteTable>(
   table: Table,
   rows: Row<Table>[],
 ): void {
+  const fullBatchRowCount = rows.length - (rows.length % INSERT_BATCH_SIZE);
+  if (fullBatchRowCount > 0) insertFullBatches(database, table, rows.slice(0, fullBatchRowCount));
+  const otherRows = rows.slice(fullBatchRowCount);
+  if (otherRows.length > 0) database.insert<SQLiteTable>(table).values(otherRows).run();
+}
+
+/** Reuses one statement. Building SQL for each value takes about ten times as long. */
+function insertFullBatches(database: Database, table: SQLiteTable, rows: UntypedRow[]): void {
+  const columns = Object.entries(getTableColumns(table)).map(([field, column]) => ({
+    field,
+    column,
+  }));
+  // Drizzle fills a placeholder inside `sql` faster than a column's, but does not encode its value.
+  const placeholderRows = Array.from({ length: INSERT_BATCH_SIZE }, (_, rowIndex) =>
+    Object.fromEntries(
+      columns.map(({ field }, columnIndex) => [
+        field,
+        sql`${sql.placeholder(String(rowIndex * columns.length + columnIndex))}`,
+      ]),
+    ),
+  );
+  const insertBatch = database.insert(table).values(placeholderRows).prepare();
+
   for (let offset = 0; offset < rows.length; offset += INSERT_BATCH_SIZE) {
-    const batch = rows.slice(offset, offset + INSERT_BATCH_SIZE);
-    database.insert<SQLiteTable>(table).values(batch).run();
+    const values: Record<number, unknown> = {};
+    let position = 0;
+    for (const row of rows.slice(offset, offset + INSERT_BATCH_SIZE)) {
+      for (const { field, column } of columns) {
+        values[position++] = column.mapToDriverValue(row[field]);
+      }
+    }
+    insertBatch.run(values);
   }
 }
 

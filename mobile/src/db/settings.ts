@@ -1,5 +1,5 @@
 import type { Settings } from '@/core/model';
-import type { Database } from './database';
+import { cacheStatement, type Database } from './database';
 import { settings } from './schema';
 
 const SETTINGS_ROW_ID = 1;
@@ -20,9 +20,13 @@ export const DEFAULT_SETTINGS: Settings = {
   lastBackupAt: null,
 };
 
+const getSettingsStatement = cacheStatement((database) =>
+  database.select().from(settings).prepare(),
+);
+
 /** The row exists from the first update on. */
 export function readSettings(database: Database): Settings {
-  const [row] = database.select().from(settings).all();
+  const [row] = getSettingsStatement(database).all();
   if (!row) return DEFAULT_SETTINGS;
   const { id, ...storedSettings } = row;
   return storedSettings;

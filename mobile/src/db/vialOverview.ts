@@ -53,9 +53,7 @@ export function readCompoundVials(
     finishedVials: finishedVials.slice(0, finishedLimit),
     hasOlderVials: finishedVials.length > finishedLimit,
     vialInUseId: vialInUse?.id ?? null,
-    schedules: listTrackedSchedules(database, today).filter(
-      ({ compound }) => compound.id === compoundId,
-    ),
+    schedules: listTrackedSchedules(database, today, compoundId),
   };
 }
 
