@@ -15,18 +15,18 @@ const TIME_ZONES = [
 ] as const;
 
 /** What can happen to the phone. */
-export const DEVICE_ACTIONS = {
+export const DEVICE_ACTIONS: Record<string, Action> = {
   advanceHours: ({ random, setTime }) =>
     setTime(Date.now() + random.drawInteger(1, 24 * 60) * MILLISECONDS_PER_MINUTE),
-  advanceToNextReminder({ notifications, setTime }) {
+  advanceToNextReminder: ({ notifications, setTime }) => {
     const [request] = notifications.listPending();
     if (request) setTime(request.fireAt.getTime());
   },
   jumpClock: ({ random, setTime }) =>
     setTime(Date.now() + random.drawInteger(-20, 45) * MILLISECONDS_PER_DAY),
-  changeTimeZone({ random }) {
+  changeTimeZone: ({ random }) => {
     // Node applies this at once, except inside Jest.
     process.env.TZ = random.drawItem(TIME_ZONES);
   },
   relaunch: ({ relaunch }) => relaunch(),
-} satisfies Record<string, Action>;
+};

@@ -25,22 +25,22 @@ function saveDraft(
 }
 
 /** What the user can do to doses, check-ins and weights. */
-export const ENTRY_ACTIONS = {
-  logFromToday(simulation) {
+export const ENTRY_ACTIONS: Record<string, Action> = {
+  logFromToday: (simulation) => {
     const { dueDoses, nextDoses } = readTodayOverview(simulation.database, new Date());
     const dose = simulation.random.drawItem([...dueDoses, ...nextDoses]);
     if (dose) saveDraft(simulation, { link: toOccurrenceLink(dose) });
   },
-  logFromCompound(simulation) {
+  logFromCompound: (simulation) => {
     const compound = simulation.random.drawItem(listCompounds(simulation.database));
     saveDraft(simulation, { compoundId: compound?.id });
   },
-  backFillDose(simulation) {
+  backFillDose: (simulation) => {
     const { earlierDoses } = readDueDoses(simulation.database, new Date());
     const dose = simulation.random.drawItem(earlierDoses);
     if (dose) saveDraft(simulation, { link: toOccurrenceLink(dose) });
   },
-  skipDose({ database, random, mutate, createId }) {
+  skipDose: ({ database, random, mutate, createId }) => {
     const now = new Date();
     const { currentDoses, earlierDoses } = readDueDoses(database, now);
     const dose = random.drawItem([...currentDoses, ...earlierDoses.slice(-2)]);
@@ -52,7 +52,7 @@ export const ENTRY_ACTIONS = {
   dismissEarlierDoses: ({ mutate }) =>
     mutate((database) => dismissEarlierDoses(database, new Date())),
   /** Moves a dose in time, and takes any occurrence and vial that the editor then offers. */
-  editDose({ database, random, mutate }) {
+  editDose: ({ database, random, mutate }) => {
     const doseLog = random.drawItem(listDoseLogs(database));
     if (!doseLog) return;
     const shift = random.drawInteger(-100, 100) * MILLISECONDS_PER_HOUR;
@@ -70,17 +70,17 @@ export const ENTRY_ACTIONS = {
     };
     mutate((transaction) => saveDoseLog(transaction, editedLog));
   },
-  deleteDose({ database, random, mutate }) {
+  deleteDose: ({ database, random, mutate }) => {
     const doseLog = random.drawItem(listDoseLogs(database).slice(-10));
     if (doseLog) mutate((transaction) => deleteDoseLog(transaction, doseLog.id));
   },
-  checkIn({ mutate, createId }) {
+  checkIn: ({ mutate, createId }) => {
     const checkIn = buildCheckIn({ id: createId(), day: toLocalDate(new Date()) });
     mutate((database) => saveCheckIn(database, checkIn));
   },
-  addWeight({ mutate, createId }) {
+  addWeight: ({ mutate, createId }) => {
     const entry = buildWeightEntry({ id: createId(), measuredAt: toRecordedDateTime(new Date()) });
     mutate((database) => saveWeightEntry(database, entry));
   },
   undo: ({ undo }) => undo(),
-} satisfies Record<string, Action>;
+};

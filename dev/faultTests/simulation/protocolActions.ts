@@ -53,12 +53,12 @@ function drawScheduleDraft(
 }
 
 /** What the user can do to compounds, schedules and vials. */
-export const PROTOCOL_ACTIONS = {
-  addCompound({ random, mutate, createId }) {
+export const PROTOCOL_ACTIONS: Record<string, Action> = {
+  addCompound: ({ random, mutate, createId }) => {
     const compound = buildCompound({ id: createId(), unit: random.drawItem(DOSE_UNITS) });
     mutate((database) => saveCompound(database, compound));
   },
-  archiveOrRestoreCompound(simulation) {
+  archiveOrRestoreCompound: (simulation) => {
     const compound = simulation.random.drawItem(listCompounds(simulation.database));
     if (!compound) return;
     simulation.mutate((database) =>
@@ -67,7 +67,7 @@ export const PROTOCOL_ACTIONS = {
         : deleteCompound(database, compound),
     );
   },
-  addSchedule(simulation) {
+  addSchedule: (simulation) => {
     const { random, mutate, createId } = simulation;
     const compound = random.drawItem(listCompounds(simulation.database));
     if (!compound) return;
@@ -75,29 +75,29 @@ export const PROTOCOL_ACTIONS = {
     const trackingStart = random.drawBoolean(0.5) ? 'startDate' : 'today';
     mutate((database) => createSchedule(database, draft, { trackingStart, today: getToday() }));
   },
-  replaceSchedule(simulation) {
+  replaceSchedule: (simulation) => {
     const details = simulation.random.drawItem(listSchedules(simulation.database));
     if (!details) return;
     const draft = drawScheduleDraft(simulation, details.schedule);
     simulation.mutate((database) => updateSchedule(database, draft, getToday()));
   },
-  changeScheduleTime({ database, random, mutate }) {
+  changeScheduleTime: ({ database, random, mutate }) => {
     const details = random.drawItem(listSchedules(database));
     if (!details) return;
     const schedule = { ...details.schedule, timeOfDay: random.drawItem(TIMES_OF_DAY) };
     mutate((transaction) => updateSchedule(transaction, { ...details, schedule }, getToday()));
   },
-  pauseOrResumeSchedule({ database, random, mutate }) {
+  pauseOrResumeSchedule: ({ database, random, mutate }) => {
     const schedule = random.drawItem(listSchedules(database))?.schedule;
     if (!schedule) return;
     const change = { active: !schedule.active, today: getToday() };
     mutate((transaction) => setScheduleActive(transaction, schedule.id, change));
   },
-  deleteSchedule({ database, random, mutate }) {
+  deleteSchedule: ({ database, random, mutate }) => {
     const schedule = random.drawItem(listSchedules(database))?.schedule;
     if (schedule) mutate((transaction) => deleteSchedule(transaction, schedule.id));
   },
-  addVial({ database, random, mutate, createId }) {
+  addVial: ({ database, random, mutate, createId }) => {
     const compound = random.drawItem(listCompounds(database));
     if (!compound) return;
     const vial = buildVial({
@@ -109,12 +109,12 @@ export const PROTOCOL_ACTIONS = {
     });
     mutate((transaction) => saveVial(transaction, vial));
   },
-  finishOrReopenVial({ database, random, mutate }) {
+  finishOrReopenVial: ({ database, random, mutate }) => {
     const vial = random.drawItem(database.select().from(vials).all());
     if (vial) mutate((transaction) => saveVial(transaction, { ...vial, finished: !vial.finished }));
   },
-  deleteVial({ database, random, mutate }) {
+  deleteVial: ({ database, random, mutate }) => {
     const vial = random.drawItem(database.select().from(vials).all());
     if (vial) mutate((transaction) => deleteVial(transaction, vial.id));
   },
-} satisfies Record<string, Action>;
+};
