@@ -4,8 +4,9 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { useTheme } from './theme';
-import { MIN_TARGET_SIZE, radius, spacing, type ColorName } from './tokens';
+import { MIN_TARGET_SIZE, spacing, type ColorName } from './tokens';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 const VARIANTS = {
   primary: { foreground: 'onAccent', background: 'accent' },
@@ -69,8 +70,13 @@ export function TextButton({
   style,
   ...props
 }: ActionProps & { color?: ColorName }): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
-    <Touchable accessibilityLabel={accessibilityLabel} style={[styles.text, style]} {...props}>
+    <Touchable
+      accessibilityLabel={accessibilityLabel}
+      style={[styles.text, !isLargeText && styles.overlappingTarget, style]}
+      {...props}
+    >
       {icon && <Icon icon={icon} color={color} size={17} />}
       <Text variant="label" color={color}>
         {label}
@@ -101,7 +107,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    borderRadius: radius.full,
+    maxWidth: '100%',
+    // Fully round on one line; a second line keeps room for text in the corners.
+    borderRadius: 32,
     paddingVertical: spacing.sm,
   },
   regular: { minHeight: 52, paddingHorizontal: 20 },
@@ -113,8 +121,8 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     minHeight: MIN_TARGET_SIZE,
     minWidth: MIN_TARGET_SIZE,
-    marginVertical: -10,
   },
+  overlappingTarget: { marginVertical: -10 },
   icon: {
     width: MIN_TARGET_SIZE,
     height: MIN_TARGET_SIZE,

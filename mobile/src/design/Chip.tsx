@@ -40,7 +40,12 @@ export function Chip({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  target: { minHeight: MIN_TARGET_SIZE, minWidth: MIN_TARGET_SIZE, justifyContent: 'center' },
+  target: {
+    maxWidth: '100%',
+    minHeight: MIN_TARGET_SIZE,
+    minWidth: MIN_TARGET_SIZE,
+    justifyContent: 'center',
+  },
   chip: { paddingHorizontal: 14, paddingVertical: 9, borderRadius: radius.full },
   selected: { backgroundColor: colors.accent },
   surface: { backgroundColor: colors.surface },

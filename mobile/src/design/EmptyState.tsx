@@ -2,8 +2,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from './Button';
+import { Card } from './Card';
 import { Illustration, type IllustrationName } from './Illustration';
-import { Column } from './Layout';
+import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { spacing } from './tokens';
 
@@ -29,6 +30,23 @@ export function EmptyState({ illustration, title, hint, action }: EmptyStateProp
       </Column>
       {action && <Button {...action} style={styles.action} />}
     </Column>
+  );
+}
+
+/** The compact empty state of one section of a screen. The section's heading has the add button. */
+export function EmptySection({
+  illustration,
+  hint,
+}: Pick<EmptyStateProps, 'illustration' | 'hint'>): ReactElement {
+  return (
+    <Card>
+      <Row>
+        <Illustration name={illustration} width={88} />
+        <Text variant="caption" color="secondaryText">
+          {hint}
+        </Text>
+      </Row>
+    </Card>
   );
 }
 

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { EqualColumns } from './Layout';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
 import { radius, spacing } from './tokens';
@@ -31,6 +32,9 @@ export function FieldBox({ error, hint, ...box }: FieldBoxProps): ReactElement {
 
 interface PickerFieldProps extends FieldProps {
   valueText: string;
+  /** Shows `valueText` as a prompt instead of a value. */
+  isPlaceholder?: boolean;
+  isExpanded?: boolean;
   onPress: () => void;
   disabled?: boolean;
 }
@@ -38,6 +42,8 @@ interface PickerFieldProps extends FieldProps {
 /** A field that shows its value and opens a picker. */
 export function PickerField({
   valueText,
+  isPlaceholder,
+  isExpanded,
   onPress,
   disabled,
   hint,
@@ -47,11 +53,17 @@ export function PickerField({
     <FieldWithMessage error={box.error} hint={hint}>
       <Touchable
         accessibilityLabel={`${box.label}, ${valueText}`}
+        accessibilityHint={box.error ?? hint}
+        aria-expanded={isExpanded}
         disabled={disabled}
         onPress={onPress}
       >
         <FieldSurface {...box}>
-          <Text variant="bodyStrong" style={layoutStyles.value}>
+          <Text
+            variant={isPlaceholder ? 'body' : 'bodyStrong'}
+            color={isPlaceholder ? 'secondaryText' : 'text'}
+            style={layoutStyles.value}
+          >
             {valueText}
           </Text>
         </FieldSurface>
@@ -69,20 +81,8 @@ export function FieldError({ message }: { message: string }): ReactElement {
   );
 }
 
-const LARGE_FONT_SCALE = 1.3;
-
-/** Puts fields side by side in equal widths, and stacks them at large text sizes. */
 export function FieldRow({ children }: { children: ReactElement[] }): ReactElement {
-  const isStacked = useWindowDimensions().fontScale > LARGE_FONT_SCALE;
-  return (
-    <View style={[layoutStyles.fields, !isStacked && layoutStyles.fieldRow]}>
-      {children.map((field, index) => (
-        <View key={field.key ?? index} style={!isStacked && layoutStyles.value}>
-          {field}
-        </View>
-      ))}
-    </View>
-  );
+  return <EqualColumns gap="sm">{children}</EqualColumns>;
 }
 
 function FieldWithMessage({
@@ -126,8 +126,6 @@ function FieldSurface({ label, error, suffix, isFocused, children }: FieldBoxPro
 
 const layoutStyles = StyleSheet.create({
   field: { gap: spacing.xs },
-  fields: { gap: spacing.sm },
-  fieldRow: { flexDirection: 'row' },
   valueLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   value: { flex: 1 },
   suffix: { flexShrink: 0 },

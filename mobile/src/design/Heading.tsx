@@ -13,7 +13,7 @@ interface HeadingProps {
 /** The title line of a card. */
 export function CardHeading({ title, children }: HeadingProps): ReactElement {
   return (
-    <Row justify="space-between">
+    <Row gap="sm" justify="space-between" wrap>
       <Text variant="cardTitle" role="heading">
         {title}
       </Text>

@@ -5,6 +5,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { spacing, type ColorName } from './tokens';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 export interface ItemRowProps {
   title: string;
@@ -14,7 +15,9 @@ export interface ItemRowProps {
   titleColor?: ColorName;
   subtitleLineCount?: number;
   leading?: ReactNode;
-  /** A pressable row with no `trailing` and no `detail` shows a chevron. */
+  /** A pill or a value at the end of the row. Like `detail`, it moves below large text. */
+  badge?: ReactNode;
+  /** A pressable row with no `detail`, `badge` or `trailing` shows a chevron. */
   trailing?: ReactNode;
   onPress?: () => void;
   disabled?: boolean;
@@ -29,12 +32,20 @@ export function ItemRow({
   titleColor,
   subtitleLineCount,
   leading,
+  badge,
   trailing,
   onPress,
   disabled,
   accessibilityLabel = [title, subtitle, detail].filter(Boolean).join(', '),
 }: ItemRowProps): ReactElement {
-  const hasChevron = onPress !== undefined && trailing === undefined && detail === undefined;
+  const hasChevron =
+    onPress !== undefined && [detail, badge, trailing].every((part) => part === undefined);
+  const isLargeText = useIsLargeText();
+  const detailText = detail ? (
+    <Text variant="caption" color="secondaryText" style={!isLargeText && styles.detail}>
+      {detail}
+    </Text>
+  ) : null;
   const content = (
     <>
       {leading}
@@ -47,12 +58,11 @@ export function ItemRow({
             {subtitle}
           </Text>
         ) : null}
+        {isLargeText && detailText}
+        {isLargeText && badge ? <View style={styles.stackedBadge}>{badge}</View> : null}
       </View>
-      {detail ? (
-        <Text variant="caption" color="secondaryText" align="right" style={styles.detail}>
-          {detail}
-        </Text>
-      ) : null}
+      {!isLargeText && detailText}
+      {!isLargeText && badge}
       {trailing}
       {hasChevron && <Icon icon={ChevronRight} color="secondaryText" size={18} />}
     </>
@@ -80,5 +90,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   texts: { flex: 1, gap: 2 },
-  detail: { maxWidth: '40%' },
+  stackedBadge: { flexDirection: 'row', paddingTop: 2 },
+  detail: { maxWidth: '40%', textAlign: 'right' },
 });

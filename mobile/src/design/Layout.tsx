@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
-import { View, type FlexStyle, type ViewProps } from 'react-native';
+import { Children, type ReactElement } from 'react';
+import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
 import { spacing } from './tokens';
+import { useIsLargeText } from './useIsLargeText';
 
 interface LayoutProps extends ViewProps {
   gap?: keyof typeof spacing | 'none';
@@ -23,7 +24,7 @@ function FlexBox({
 }: LayoutProps & { direction: 'row' | 'column' }): ReactElement {
   const layout: FlexStyle = {
     flexDirection: direction,
-    gap: gap === 'none' ? 0 : spacing[gap],
+    gap: gap === 'none' ? undefined : spacing[gap],
     alignItems: align,
     justifyContent: justify,
     flexWrap: wrap ? 'wrap' : 'nowrap',
@@ -39,3 +40,19 @@ export function Row(props: LayoutProps): ReactElement {
 export function Column(props: LayoutProps): ReactElement {
   return <FlexBox direction="column" {...props} />;
 }
+
+/** Puts its children side by side in equal widths, and stacks them at large text sizes. */
+export function EqualColumns({ children, ...props }: LayoutProps): ReactElement {
+  const isStacked = useIsLargeText();
+  return (
+    <FlexBox direction={isStacked ? 'column' : 'row'} {...props}>
+      {Children.map(children, (child) => (
+        <View style={!isStacked && styles.equalColumn}>{child}</View>
+      ))}
+    </FlexBox>
+  );
+}
+
+const styles = StyleSheet.create({
+  equalColumn: { flex: 1 },
+});

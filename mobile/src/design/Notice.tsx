@@ -33,7 +33,7 @@ export function Notice({
   useAnnouncement(isAlert ? [title, message].filter(Boolean).join(' ') : undefined);
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }]}>
-      <Icon icon={icon ?? (isAlert ? TriangleAlert : Info)} color={foreground} />
+      <Icon icon={icon ?? (isAlert ? TriangleAlert : Info)} color={foreground} size={18} />
       <Column gap="sm" align="flex-start" fill>
         <Column gap="none" accessible role={isAlert ? 'alert' : undefined} style={styles.texts}>
           {title ? (
@@ -54,10 +54,9 @@ export function Notice({
 const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
+    gap: 10,
     paddingHorizontal: 14,
-    paddingVertical: 10,
+    paddingVertical: spacing.md,
     borderRadius: radius.field,
   },
   texts: { alignSelf: 'stretch' },

@@ -33,6 +33,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: 10,
     paddingVertical: 3,
-    borderRadius: radius.full,
+    borderRadius: radius.field,
   },
 });

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardAvoidingArea } from './KeyboardAvoidingArea';
+import { PinnedFooter } from './PinnedFooter';
 import { screenStyles } from './screenLayout';
 import { createThemedStyles } from './theme';
 import { spacing } from './tokens';
@@ -36,6 +37,7 @@ export function ScreenFrame({
       {isScrollable ? (
         <ScrollView
           {...scrollProps}
+          focusable
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={screenStyles.content}
         >
@@ -45,22 +47,11 @@ export function ScreenFrame({
       ) : (
         <View style={styles.screen}>{children}</View>
       )}
-      {footer ? (
-        <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, spacing.md) }]}>
-          {footer}
-        </View>
-      ) : null}
+      {footer ? <PinnedFooter bottomInset={bottomInset}>{footer}</PinnedFooter> : null}
     </KeyboardAvoidingArea>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, isDark }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  footer: {
-    gap: 10,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-    backgroundColor: colors.surface,
-    boxShadow: isDark ? undefined : '0 -4px 16px rgba(30, 58, 138, 0.06)',
-  },
 }));

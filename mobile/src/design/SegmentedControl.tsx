@@ -38,13 +38,28 @@ export function SegmentedControl<Value extends string>({
   );
 }
 
+const MIN_SEGMENT_WIDTH = 60;
+
 const useStyles = createThemedStyles(({ colors, isDark }) => ({
-  track: { flexDirection: 'row', borderRadius: radius.card, backgroundColor: colors.field },
-  target: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TARGET_SIZE, padding: 3 },
+  // Segments that do not fit move to a second line, so that no word is broken.
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radius.card,
+    backgroundColor: colors.field,
+  },
+  target: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    minWidth: MIN_SEGMENT_WIDTH,
+    minHeight: MIN_TARGET_SIZE,
+    padding: 3,
+  },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
     borderRadius: radius.card - 3,
   },
   selectedSegment: {

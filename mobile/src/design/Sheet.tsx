@@ -3,9 +3,9 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LockedContext } from './LockedContext';
-import { Text } from './Text';
+import { MaxFontScaleContext, Text } from './Text';
 import { createThemedStyles, useTheme } from './theme';
-import { radius, spacing } from './tokens';
+import { MAX_PINNED_FONT_SCALE, radius, spacing } from './tokens';
 import { KeyboardAvoidingArea } from './KeyboardAvoidingArea';
 import { useReducedMotion } from './useReducedMotion';
 
@@ -39,6 +39,7 @@ export function Sheet({
   return (
     <Modal
       isVisible={isVisible}
+      aria-label={title}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
       onModalHide={onHidden}
@@ -59,15 +60,28 @@ export function Sheet({
           onAccessibilityEscape={onClose}
           style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg }]}
         >
-          <Text variant="cardTitle" role="heading" style={styles.title}>
+          <Text
+            variant="cardTitle"
+            role="heading"
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+            style={styles.title}
+          >
             {title}
           </Text>
           {children ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              focusable
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               {children}
             </ScrollView>
           ) : null}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? (
+            <View style={styles.footer}>
+              <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>{footer}</MaxFontScaleContext>
+            </View>
+          ) : null}
         </View>
       </KeyboardAvoidingArea>
     </Modal>

@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { createContext, use, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useTheme } from './theme';
-import { typography, type ColorName, type TextVariant } from './tokens';
+import { MAX_FONT_SCALE, typography, type ColorName, type TextVariant } from './tokens';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -10,8 +10,11 @@ export interface TextProps extends NativeTextProps {
 }
 
 /** Display sizes are already large, so they grow less with the system's text size. */
-const MAX_FONT_SCALE = { display: 1.4, text: 2 };
+const MAX_DISPLAY_FONT_SCALE = 1.4;
 const DISPLAY_FONT_SIZE = typography.headline.fontSize;
+
+/** Lowers the limit for an area that does not scroll, so that it leaves room for the content. */
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 
 export function Text({
   variant = 'body',
@@ -21,10 +24,11 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const { colors } = useTheme();
+  const maxFontScale = use(MaxFontScaleContext);
   const isDisplay = typography[variant].fontSize >= DISPLAY_FONT_SIZE;
   return (
     <NativeText
-      maxFontSizeMultiplier={isDisplay ? MAX_FONT_SCALE.display : MAX_FONT_SCALE.text}
+      maxFontSizeMultiplier={isDisplay ? MAX_DISPLAY_FONT_SCALE : maxFontScale}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align, flexShrink: 1 },

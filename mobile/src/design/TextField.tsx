@@ -2,7 +2,7 @@ import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { FieldBox, type FieldProps } from './Field';
 import { useTheme } from './theme';
-import { MIN_TARGET_SIZE, typography } from './tokens';
+import { MAX_FONT_SCALE, MIN_TARGET_SIZE, typography } from './tokens';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style' | 'onFocus'> {
   ref?: Ref<TextInput>;
@@ -23,7 +23,7 @@ export function TextField({
       <TextInput
         accessibilityLabel={label}
         accessibilityHint={error ?? hint}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.secondaryText}
         selectionColor={colors.accent}
         // On iOS this also gives a number pad a Done button.

@@ -1,10 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Animated } from 'react-native';
+import { Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TextButton } from './Button';
 import { Icon } from './Icon';
+import { KeyboardAvoidingArea } from './KeyboardAvoidingArea';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
 import { spacing } from './tokens';
@@ -15,12 +16,14 @@ export interface ToastProps {
   message: string;
   isError?: boolean;
   action?: { label: string; onPress: () => void };
+  /** The height of the screen's pinned footer, or 0. */
+  footerHeight: number;
 }
 
-/** Clears the tab bar and a form's pinned button. */
-const BOTTOM_OFFSET = 88;
+/** Includes the raised button. */
+const TAB_BAR_HEIGHT = 72;
 
-export function Toast({ message, isError, action }: ToastProps): ReactElement {
+export function Toast({ message, isError, action, footerHeight }: ToastProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
@@ -36,28 +39,39 @@ export function Toast({ message, isError, action }: ToastProps): ReactElement {
     outputRange: [isMotionReduced ? 0 : spacing.lg, 0],
   });
 
+  const clearance = footerHeight || insets.bottom + TAB_BAR_HEIGHT;
+
   return (
-    <Animated.View
-      style={[
-        styles.toast,
-        { bottom: insets.bottom + BOTTOM_OFFSET },
-        { opacity: entryProgress, transform: [{ translateY }] },
-      ]}
-    >
-      <Icon icon={isError ? CircleAlert : CircleCheck} color="onToast" />
-      <Text variant="label" color="onToast" role={isError ? 'alert' : 'status'} style={styles.text}>
-        {message}
-      </Text>
-      {action && <TextButton {...action} color="toastAction" style={styles.action} />}
-    </Animated.View>
+    <View style={styles.overlay}>
+      <KeyboardAvoidingArea style={styles.area}>
+        <Animated.View
+          style={[
+            styles.toast,
+            { marginBottom: clearance + spacing.md },
+            { opacity: entryProgress, transform: [{ translateY }] },
+          ]}
+        >
+          <Icon icon={isError ? CircleAlert : CircleCheck} color="onToast" />
+          <Text
+            variant="label"
+            color="onToast"
+            role={isError ? 'alert' : 'status'}
+            style={styles.text}
+          >
+            {message}
+          </Text>
+          {action && <TextButton {...action} color="toastAction" style={styles.action} />}
+        </Animated.View>
+      </KeyboardAvoidingArea>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  area: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
   toast: {
-    position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
+    marginHorizontal: spacing.lg,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -4,6 +4,12 @@ export const radius = { tile: 14, field: 14, card: 24, full: 999 } as const;
 
 export const MIN_TARGET_SIZE = 44;
 
+/** Text follows the system's text size up to 200%. */
+export const MAX_FONT_SCALE = 2;
+
+/** Pinned bars stop earlier, or they would fill a small screen. */
+export const MAX_PINNED_FONT_SCALE = 1.5;
+
 export const ICON_STROKE_WIDTH = 1.9;
 
 /** Each weight is its own family, so no style sets `fontWeight`. */

@@ -3,7 +3,10 @@ import { Keyboard, TextInput, type ScrollView, type ScrollViewProps } from 'reac
 import { spacing } from './tokens';
 
 interface FocusedInputScroll {
-  scrollProps: Pick<ScrollViewProps, 'onLayout' | 'onScroll' | 'scrollEventThrottle'> & {
+  scrollProps: Pick<
+    ScrollViewProps,
+    'onLayout' | 'onContentSizeChange' | 'onScroll' | 'scrollEventThrottle'
+  > & {
     ref: RefObject<ScrollView | null>;
   };
   isKeyboardVisible: boolean;
@@ -47,6 +50,8 @@ export function useFocusedInputScroll(): FocusedInputScroll {
       ref: scrollViewRef,
       scrollEventThrottle: 32,
       onLayout: revealFocusedInput,
+      // A note grows as it is typed, and an error line pushes the fields below it down.
+      onContentSizeChange: revealFocusedInput,
       onScroll: (event) => {
         scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
       },

@@ -48,5 +48,5 @@ export function CheckInTile(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, gap: spacing.sm },
+  tile: { flexGrow: 1, gap: spacing.sm },
 });

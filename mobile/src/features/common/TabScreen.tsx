@@ -13,7 +13,7 @@ interface TabScreenProps extends Pick<ScreenFrameProps, 'isScrollable' | 'childr
 /** A tab's screen, with a large title. */
 export function TabScreen({ title, headerAction, ...frame }: TabScreenProps): ReactElement {
   const header = (
-    <Row justify="space-between" style={styles.header}>
+    <Row gap="none" justify="space-between" wrap style={styles.header}>
       <Text variant="screenTitle" role="heading" style={styles.title}>
         {title}
       </Text>
@@ -24,6 +24,11 @@ export function TabScreen({ title, headerAction, ...frame }: TabScreenProps): Re
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: 20, paddingTop: spacing.md, paddingBottom: spacing.sm },
+  header: {
+    columnGap: spacing.md,
+    paddingHorizontal: 20,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+  },
   title: { flexShrink: 0, maxWidth: '100%' },
 });

@@ -1,5 +1,6 @@
 import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { LockedContext } from '@/design/LockedContext';
+import { ReportFooterHeightContext } from '@/design/PinnedFooter';
 import { Toast } from '@/design/Toast';
 import { useI18n } from '@/i18n/useI18n';
 import { logError } from './logError';
@@ -21,10 +22,12 @@ const BRIEF_DURATION_MS = 3_500;
 const EXTENDED_DURATION_MS = 7_000;
 
 const ToastContext = createContext<ActiveToast | null>(null);
+const FooterHeightContext = createContext(0);
 const ShowToastContext = createContext<((request: ToastRequest) => void) | null>(null);
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<ActiveToast | null>(null);
+  const [footerHeight, setFooterHeight] = useState(0);
 
   useEffect(() => {
     if (!toast) return;
@@ -42,7 +45,11 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   return (
     <ShowToastContext value={showToast}>
-      <ToastContext value={toast}>{children}</ToastContext>
+      <ReportFooterHeightContext value={setFooterHeight}>
+        <FooterHeightContext value={footerHeight}>
+          <ToastContext value={toast}>{children}</ToastContext>
+        </FooterHeightContext>
+      </ReportFooterHeightContext>
     </ShowToastContext>
   );
 }
@@ -50,12 +57,14 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 export function ToastHost(): ReactElement | null {
   const { t } = useI18n();
   const toast = use(ToastContext);
+  const footerHeight = use(FooterHeightContext);
   if (use(LockedContext) || !toast) return null;
   return (
     <Toast
       key={toast.sequenceNumber}
       message={toast.message}
       isError={toast.isError}
+      footerHeight={footerHeight}
       action={toast.onUndo && { label: t('common.undo'), onPress: toast.onUndo }}
     />
   );

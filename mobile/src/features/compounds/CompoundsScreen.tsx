@@ -8,8 +8,9 @@ import { GroupHeading } from '@/design/Heading';
 import { useI18n } from '@/i18n/useI18n';
 import { QueryContent } from '../common/QueryContent';
 import { StackScreen } from '../common/StackScreen';
+import { CompoundCard } from './CompoundCard';
 import { CompoundRow } from './CompoundRow';
-import { useCompounds, type CompoundWithSchedules } from './useCompounds';
+import { useCompounds } from './useCompounds';
 
 function openNewCompound(): void {
   router.push('/compounds/new');
@@ -35,7 +36,9 @@ export function CompoundsScreen(): ReactElement {
           return (
             <>
               {hasCompoundInUse ? (
-                <CompoundList compounds={compounds.filter((compound) => !compound.archived)} />
+                compounds
+                  .filter((compound) => !compound.archived)
+                  .map((compound) => <CompoundCard key={compound.id} compound={compound} />)
               ) : (
                 <EmptyState
                   illustration="vials"
@@ -47,7 +50,11 @@ export function CompoundsScreen(): ReactElement {
               {archivedCompounds.length > 0 && (
                 <>
                   <GroupHeading title={t('compounds.list.archived')} />
-                  <CompoundList compounds={archivedCompounds} />
+                  <CardList>
+                    {archivedCompounds.map((compound) => (
+                      <CompoundRow key={compound.id} compound={compound} />
+                    ))}
+                  </CardList>
                 </>
               )}
             </>
@@ -55,15 +62,5 @@ export function CompoundsScreen(): ReactElement {
         }}
       </QueryContent>
     </StackScreen>
-  );
-}
-
-function CompoundList({ compounds }: { compounds: CompoundWithSchedules[] }): ReactElement {
-  return (
-    <CardList>
-      {compounds.map((compound) => (
-        <CompoundRow key={compound.id} compound={compound} />
-      ))}
-    </CardList>
   );
 }

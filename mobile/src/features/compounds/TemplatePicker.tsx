@@ -91,7 +91,7 @@ function TemplateTile({ label, icon, isSelected, onPress }: TemplateTileProps): 
   return (
     <Touchable
       accessibilityLabel={label}
-      aria-selected={isSelected}
+      accessibilityState={{ selected: isSelected }}
       onPress={onPress}
       style={[
         styles.tile,

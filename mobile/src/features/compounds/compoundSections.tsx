@@ -3,12 +3,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import type { CompoundOverview } from '@/db/compoundOverview';
 import { TextButton } from '@/design/Button';
-import { Card, CardList } from '@/design/Card';
+import { CardList } from '@/design/Card';
+import { EmptySection } from '@/design/EmptyState';
 import { SectionHeading } from '@/design/Heading';
-import { Illustration, type IllustrationName } from '@/design/Illustration';
 import { ItemRow } from '@/design/ItemRow';
-import { Row } from '@/design/Layout';
-import { Text } from '@/design/Text';
 import { useI18n } from '@/i18n/useI18n';
 import { OlderEntriesRow } from '../common/OlderEntriesRow';
 import { DoseLogRow } from '../doses/DoseLogRow';
@@ -79,23 +77,5 @@ export function RecentDosesSection({
       )}
       {hasHiddenLogs && !hasMoreLogs && <OlderEntriesRow />}
     </>
-  );
-}
-
-interface EmptySectionProps {
-  illustration: IllustrationName;
-  hint: string;
-}
-
-function EmptySection({ illustration, hint }: EmptySectionProps): ReactElement {
-  return (
-    <Card>
-      <Row>
-        <Illustration name={illustration} width={88} />
-        <Text variant="caption" color="secondaryText">
-          {hint}
-        </Text>
-      </Row>
-    </Card>
   );
 }

@@ -9,6 +9,7 @@ import { Icon } from '@/design/Icon';
 import { Text } from '@/design/Text';
 import { MIN_TARGET_SIZE, spacing } from '@/design/tokens';
 import { Touchable } from '@/design/Touchable';
+import { useIsLargeText } from '@/design/useIsLargeText';
 import { useToday } from '@/features/common/clock';
 import { useField } from '@/features/common/forms/useField';
 import { OptionSheet } from '@/features/common/OptionSheet';
@@ -26,6 +27,7 @@ interface CountsAsRowProps {
 export function CountsAsRow({ linkableDoses, linkedDose }: CountsAsRowProps): ReactElement | null {
   const { t, formatAmount, formatDay, formatTime } = useI18n();
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const { onChange } = useField<OccurrenceLink | null>('link');
   const isTaken = useDoseValue('status') === 'taken';
   const [isOpen, setIsOpen] = useState(false);
@@ -60,10 +62,10 @@ export function CountsAsRow({ linkableDoses, linkedDose }: CountsAsRowProps): Re
       <Touchable
         accessibilityLabel={t('doses.countsAs.button', { value: valueText })}
         onPress={() => setIsOpen(true)}
-        style={styles.row}
+        style={[styles.row, !isLargeText && styles.overlappingTarget]}
       >
         <Icon icon={CalendarCheck} color="secondaryText" size={17} />
-        <Text variant="caption" color="secondaryText">
+        <Text variant="caption" color="secondaryText" style={styles.title}>
           {t('doses.countsAs.title')}
         </Text>
         <Text variant="label" color="accent" align="right" style={styles.value}>
@@ -89,8 +91,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
     minHeight: MIN_TARGET_SIZE,
-    marginVertical: -spacing.md,
     paddingHorizontal: spacing.xs,
   },
-  value: { flexGrow: 1 },
+  overlappingTarget: { marginVertical: -spacing.md },
+  title: { flexShrink: 0, maxWidth: '45%' },
+  value: { flex: 1 },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { DoseUnit } from '@/core/model';
-import { Dropdown } from '@/design/Dropdown';
+import { SuffixDropdown } from '@/design/Dropdown';
 import type { ChoiceProps } from '@/design/Option';
 import { useI18n } from '@/i18n/useI18n';
 
@@ -16,5 +16,5 @@ export function DoseUnitPicker<Unit extends DoseUnit>({
   const { t } = useI18n();
   const formatUnit = (unit: DoseUnit) => t(`common.units.${unit}`);
   const options = units.map((value) => ({ value, label: formatUnit(value) }));
-  return <Dropdown variant="suffix" options={options} {...choice} />;
+  return <SuffixDropdown options={options} {...choice} />;
 }

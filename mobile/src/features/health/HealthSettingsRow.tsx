@@ -23,7 +23,7 @@ export function HealthSettingsRow(): ReactElement | null {
       title={t('health.title')}
       subtitle={hasPro ? status.text : t('pro.features.health.summary')}
       leading={<IconTile icon={icon} size="small" />}
-      trailing={hasPro ? undefined : <Pill label={t('common.pro')} />}
+      badge={hasPro ? undefined : <Pill label={t('common.pro')} />}
       onPress={() => router.push(href)}
     />
   );

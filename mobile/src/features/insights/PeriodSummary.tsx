@@ -6,6 +6,7 @@ import { Column, Row } from '@/design/Layout';
 import { Text } from '@/design/Text';
 import { useTheme } from '@/design/theme';
 import { radius, spacing } from '@/design/tokens';
+import { useIsLargeText } from '@/design/useIsLargeText';
 import { useI18n } from '@/i18n/useI18n';
 
 const SERIES_NAMES = ['doses', 'checkIns', 'weights', 'labs'] as const;
@@ -14,6 +15,7 @@ const SERIES_NAMES = ['doses', 'checkIns', 'weights', 'labs'] as const;
 export function PeriodSummary({ series }: { series: InsightsSeries }): ReactElement {
   const { t, formatNumber } = useI18n();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
 
   return (
     <LinearGradient colors={[colors.gradientStart, colors.gradientEnd]} style={styles.summary}>
@@ -32,7 +34,7 @@ export function PeriodSummary({ series }: { series: InsightsSeries }): ReactElem
               key={seriesName}
               accessible
               accessibilityLabel={t('insights.summary.countLabel', { name, total })}
-              style={styles.count}
+              style={[styles.count, isLargeText && styles.halfWidth]}
             >
               <Text variant="headline" color="onGradient">
                 {total}
@@ -56,4 +58,5 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.card,
   },
   count: { flexGrow: 1 },
+  halfWidth: { minWidth: '45%' },
 });

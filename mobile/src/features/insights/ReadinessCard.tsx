@@ -47,7 +47,7 @@ export function ReadinessCard({ series }: { series: InsightsSeries }): ReactElem
             subtitle={hint}
             accessibilityLabel={[title, hint, progress].join(t('common.listSeparator'))}
             leading={<IconTile icon={actions[source].icon} />}
-            trailing={<Pill label={progress} />}
+            badge={<Pill label={progress} />}
             onPress={() => router.push(actions[source].href)}
           />
         );

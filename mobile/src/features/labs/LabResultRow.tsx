@@ -6,6 +6,7 @@ import { ItemRow, type ItemRowProps } from '@/design/ItemRow';
 import { Column, Row } from '@/design/Layout';
 import { Pill } from '@/design/Pill';
 import { Text } from '@/design/Text';
+import { useIsLargeText } from '@/design/useIsLargeText';
 import { useI18n } from '@/i18n/useI18n';
 import { useHasPro } from '../common/useProAccess';
 import { formatLabValue } from './formatLabValue';
@@ -17,6 +18,7 @@ export function LabResultRow({ result, previousResult, ...row }: LabResultRowPro
   const i18n = useI18n();
   const { t, formatChange, formatNumber } = i18n;
   const hasPro = useHasPro();
+  const isLargeText = useIsLargeText();
   const change =
     hasPro && previousResult ? calculateDisplayedLabChange(previousResult, result) : null;
   const label = [row.title, formatLabValue(i18n, result), row.subtitle]
@@ -32,8 +34,8 @@ export function LabResultRow({ result, previousResult, ...row }: LabResultRowPro
           ? label
           : t('labs.labelWithChange', { result: label, change: formatChange(change) })
       }
-      trailing={
-        <Row gap="sm" justify="flex-end" wrap style={styles.trailing}>
+      badge={
+        <Row gap="sm" justify="flex-end" wrap style={!isLargeText && styles.result}>
           {change !== null && <Pill tone="neutral" label={formatChange(change)} />}
           <Column gap="none" align="flex-end" style={styles.value}>
             <Text variant="bodyStrong">{formatNumber(result.value)}</Text>
@@ -50,7 +52,7 @@ export function LabResultRow({ result, previousResult, ...row }: LabResultRowPro
 }
 
 const styles = StyleSheet.create({
-  trailing: { maxWidth: '55%' },
+  result: { maxWidth: '55%' },
   // The minimum width lines the pills up in a column.
   value: { minWidth: 52, flexShrink: 1 },
 });

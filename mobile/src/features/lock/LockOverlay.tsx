@@ -21,6 +21,7 @@ export function LockOverlay({ children }: { children: ReactNode }): ReactElement
     >
       <StatusBar style="light" />
       <ScrollView
+        focusable
         bounces={false}
         contentContainerStyle={[
           styles.content,

@@ -41,7 +41,7 @@ export function DoseShortcut({ dose }: Pick<LatestEntries, 'dose'>): ReactElemen
           <Text variant="cardTitle" color="onGradient">
             {title}
           </Text>
-          <Text variant="captionStrong" color="onGradient" numberOfLines={2}>
+          <Text variant="captionStrong" color="onGradient">
             {status}
           </Text>
         </Column>

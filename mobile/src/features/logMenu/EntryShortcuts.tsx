@@ -9,7 +9,7 @@ import { StyleSheet } from 'react-native';
 import { getRecordedDate } from '@/core/calendar';
 import { TouchableCard } from '@/design/Card';
 import { IconTile } from '@/design/IconTile';
-import { Column, Row } from '@/design/Layout';
+import { Column, EqualColumns, Row } from '@/design/Layout';
 import { Pill } from '@/design/Pill';
 import { Text } from '@/design/Text';
 import { useI18n } from '@/i18n/useI18n';
@@ -34,7 +34,7 @@ export function EntryShortcuts({ latest }: { latest: LatestEntries }): ReactElem
 
   return (
     <>
-      <Row align="stretch">
+      <EqualColumns>
         <ShortcutTile
           icon={Smile}
           title={t('checkIns.title')}
@@ -47,8 +47,8 @@ export function EntryShortcuts({ latest }: { latest: LatestEntries }): ReactElem
           status={weightStatus}
           href="/weight/new"
         />
-      </Row>
-      <Row align="stretch">
+      </EqualColumns>
+      <EqualColumns>
         <ShortcutTile
           icon={TestTube}
           title={t('logMenu.lab')}
@@ -62,7 +62,7 @@ export function EntryShortcuts({ latest }: { latest: LatestEntries }): ReactElem
           badge={hasPro ? undefined : t('common.pro')}
           href="/photos/new"
         />
-      </Row>
+      </EqualColumns>
     </>
   );
 }
@@ -97,5 +97,5 @@ function ShortcutTile({ icon, title, status, badge, href }: ShortcutTileProps): 
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1 },
+  tile: { flexGrow: 1 },
 });

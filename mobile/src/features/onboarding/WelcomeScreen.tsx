@@ -45,7 +45,7 @@ export function WelcomeScreen(): ReactElement {
       style={[styles.screen, { paddingTop: insets.top }]}
     >
       {isFocused && <StatusBar style="light" />}
-      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+      <ScrollView focusable bounces={false} contentContainerStyle={styles.content}>
         <Column gap="xs" align="center" style={styles.hero}>
           <Row gap="sm">
             <BrandMark size={36} color={colors.onGradient} />

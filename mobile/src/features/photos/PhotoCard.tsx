@@ -18,6 +18,9 @@ interface PhotoCardProps {
   onPress: () => void;
 }
 
+/** The card is half a screen wide. The photo's own screen has the same text at full scale. */
+const MAX_CAPTION_SCALE = 1.4;
+
 /** A photo with its date, nearest weight and that day's doses. It fills its parent. */
 export function PhotoCard({ photo, isSelected, onPress }: PhotoCardProps): ReactElement {
   const { t, formatDay, formatDateTime } = useI18n();
@@ -37,9 +40,17 @@ export function PhotoCard({ photo, isSelected, onPress }: PhotoCardProps): React
     >
       <PhotoImage filePath={photo.filePath} style={[styles.image, isOption && styles.tallImage]} />
       <Column gap="none" style={styles.texts}>
-        <Text variant="bodyStrong">{formatDay(getRecordedDate(photo.takenAt), today)}</Text>
+        <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_CAPTION_SCALE}>
+          {formatDay(getRecordedDate(photo.takenAt), today)}
+        </Text>
         {lines.map((line) => (
-          <Text key={line} variant="caption" color="secondaryText" numberOfLines={3}>
+          <Text
+            key={line}
+            variant="caption"
+            color="secondaryText"
+            numberOfLines={3}
+            maxFontSizeMultiplier={MAX_CAPTION_SCALE}
+          >
             {line}
           </Text>
         ))}

@@ -52,7 +52,7 @@ export function PaywallFrame({
   return (
     <ScreenFrame header={header} footer={footer} isScrollable={false} hasBottomInset>
       {isFocused && <StatusBar style="light" />}
-      <ScrollView bounces={false}>
+      <ScrollView focusable bounces={false}>
         <LinearGradient colors={[colors.gradientStart, colors.gradientEnd]} style={styles.hero}>
           <Row gap="sm">
             <BrandMark size={22} color={colors.onGradient} />

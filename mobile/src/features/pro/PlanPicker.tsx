@@ -2,7 +2,7 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { Icon } from '@/design/Icon';
-import { Row } from '@/design/Layout';
+import { EqualColumns, Row } from '@/design/Layout';
 import { Text } from '@/design/Text';
 import { createThemedStyles } from '@/design/theme';
 import { spacing } from '@/design/tokens';
@@ -26,7 +26,7 @@ export function PlanPicker({
   const { t } = useI18n();
   const styles = useStyles();
   return (
-    <Row role="radiogroup" accessibilityLabel={t('pro.paywall.plans')} align="stretch" wrap>
+    <EqualColumns role="radiogroup" accessibilityLabel={t('pro.paywall.plans')}>
       {plans.map(({ id, period, priceText }) => {
         const isSelected = id === selectedId;
         const name = t(`pro.paywall.periods.${period}`);
@@ -57,14 +57,13 @@ export function PlanPicker({
           </Touchable>
         );
       })}
-    </Row>
+    </EqualColumns>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   plan: {
     flexGrow: 1,
-    flexBasis: 130,
     paddingHorizontal: 14,
     paddingVertical: spacing.md,
     borderRadius: 20,

@@ -23,7 +23,7 @@ export function PlanSettingsRows(): ReactElement {
         title={t('pro.name')}
         subtitle={statusText}
         leading={<IconTile icon={Gem} size="small" />}
-        trailing={hasPro ? undefined : <Pill label={t('pro.status.upgrade')} />}
+        badge={hasPro ? undefined : <Pill label={t('pro.status.upgrade')} />}
         onPress={() => router.push('/paywall')}
       />
       <Divider />

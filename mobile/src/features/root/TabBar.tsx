@@ -57,11 +57,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 }
 
 const ICON_SIZE = 24;
-const RAISED_BUTTON_SIZE = 48;
+const RAISED_BUTTON_SIZE = 54;
 
 const useStyles = createThemedStyles(({ colors, isDark }) => ({
   bar: {
     flexDirection: 'row',
+    borderTopWidth: isDark ? 1 : 0,
+    borderColor: colors.divider,
     backgroundColor: colors.surface,
     boxShadow: isDark ? undefined : '0 -4px 16px rgba(30, 58, 138, 0.06)',
   },
@@ -73,7 +75,10 @@ const useStyles = createThemedStyles(({ colors, isDark }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.full,
+    // The ring separates it from an accent-colored button that scrolls beneath it.
+    borderWidth: 3,
+    borderColor: colors.surface,
     backgroundColor: colors.accent,
-    boxShadow: '0 4px 12px rgba(36, 80, 219, 0.3)',
+    boxShadow: '0 4px 12px rgba(36, 80, 219, 0.2)',
   },
 }));

@@ -10,6 +10,7 @@ import { Column, Row } from '@/design/Layout';
 import { Notice } from '@/design/Notice';
 import { Pill } from '@/design/Pill';
 import { Text } from '@/design/Text';
+import { spacing } from '@/design/tokens';
 import { useI18n } from '@/i18n/useI18n';
 import { useNow } from '../common/clock';
 
@@ -44,16 +45,18 @@ export function SchedulePreview({
       <CardHeading title={t('schedules.preview.title', { count: doses.length })} />
       <Column gap="sm" role="list">
         {doses.map((dose) => (
-          <Row key={dose.date} gap="sm" role="listitem" accessible wrap>
-            <Row gap="sm" align="baseline" wrap style={styles.date}>
+          <Row key={dose.date} gap="sm" role="listitem" accessible>
+            <Row gap="none" align="baseline" wrap style={styles.date}>
               <Text>{formatDay(dose.date, toLocalDate(now), 'shortWithWeekday')}</Text>
               <Text variant="caption" color="secondaryText">
                 {time}
               </Text>
+              {dose.isNewStep && <Pill label={t('schedules.preview.newStep')} />}
             </Row>
-            {dose.isNewStep && <Pill label={t('schedules.preview.newStep')} />}
             {dose.amount !== null && (
-              <Text variant="bodyStrong">{formatAmount(dose.amount, unit)}</Text>
+              <Text variant="bodyStrong" style={styles.amount}>
+                {formatAmount(dose.amount, unit)}
+              </Text>
             )}
           </Row>
         ))}
@@ -78,5 +81,6 @@ function EmptyPreview({ hint }: { hint: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  date: { flexGrow: 1, flexShrink: 1 },
+  date: { flex: 1, columnGap: spacing.sm },
+  amount: { flexShrink: 0 },
 });

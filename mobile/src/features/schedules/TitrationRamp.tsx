@@ -11,7 +11,7 @@ import { useToday } from '../common/clock';
 
 const MIN_BAR_HEIGHT = 26;
 const MAX_BAR_HEIGHT = 58;
-const MIN_STAGE_WIDTH = 74;
+const MIN_STAGE_WIDTH = 68;
 /** With more stages than this, the dates lose their "from" to leave room. */
 const MAX_WIDE_STAGE_COUNT = 3;
 /** Within half a year of today, a month and day can mean only one date. */

@@ -1,7 +1,9 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Layers from 'lucide-react-native/icons/layers';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '@/design/Icon';
+import { IconTile } from '@/design/IconTile';
 import { Text } from '@/design/Text';
 import { MIN_TARGET_SIZE, spacing } from '@/design/tokens';
 import { Touchable } from '@/design/Touchable';
@@ -46,7 +48,14 @@ export function CompoundFilter({ compoundId, onChange }: CompoundFilterProps): R
       <OptionSheet
         isVisible={isOpen}
         title={title}
-        options={[{ value: ALL_COMPOUNDS, label: t('timeline.allCompounds') }, ...options]}
+        options={[
+          {
+            value: ALL_COMPOUNDS,
+            label: t('timeline.allCompounds'),
+            leading: <IconTile icon={Layers} color="secondaryText" size="small" />,
+          },
+          ...options,
+        ]}
         value={compoundId ?? ALL_COMPOUNDS}
         onChange={(value) => onChange(value === ALL_COMPOUNDS ? null : value)}
         onClose={() => setIsOpen(false)}

@@ -7,6 +7,7 @@ import { Notice } from '@/design/Notice';
 import { Numeral } from '@/design/Numeral';
 import { Text } from '@/design/Text';
 import { spacing } from '@/design/tokens';
+import { useIsLargeText } from '@/design/useIsLargeText';
 import { useI18n } from '@/i18n/useI18n';
 import { CompoundIcon } from '../common/CompoundIcon';
 import { SiteThumbnail } from '../doses/SiteThumbnail';
@@ -22,7 +23,15 @@ interface DoseSummaryProps {
 export function DoseSummary({ dose, zoneAges, pill }: DoseSummaryProps): ReactElement {
   const { t, formatNumber } = useI18n();
   const { site, newStep } = useDoseTexts(dose);
+  const isLargeText = useIsLargeText();
   const { compound, suggestedZone } = dose;
+  const picture = suggestedZone ? (
+    <SiteThumbnail siteZone={suggestedZone} zoneAges={zoneAges} />
+  ) : (
+    <View style={styles.icon}>
+      <CompoundIcon compound={compound} size="large" />
+    </View>
+  );
   return (
     <>
       <Row gap="sm">
@@ -33,7 +42,7 @@ export function DoseSummary({ dose, zoneAges, pill }: DoseSummaryProps): ReactEl
           </Text>
           <Numeral value={formatNumber(dose.amount)} unit={t(`common.units.${compound.unit}`)} />
           {site && (
-            <Row gap="xs" wrap accessible style={styles.site}>
+            <Row gap="none" wrap accessible style={styles.site}>
               <Text variant="caption" color="secondaryText">
                 {t('today.dose.suggestedSite')}
               </Text>
@@ -41,13 +50,7 @@ export function DoseSummary({ dose, zoneAges, pill }: DoseSummaryProps): ReactEl
             </Row>
           )}
         </Column>
-        {suggestedZone ? (
-          <SiteThumbnail siteZone={suggestedZone} zoneAges={zoneAges} />
-        ) : (
-          <View style={styles.icon}>
-            <CompoundIcon compound={compound} size="large" />
-          </View>
-        )}
+        {!isLargeText && picture}
       </Row>
       {newStep && <Notice message={newStep} />}
     </>
@@ -56,6 +59,6 @@ export function DoseSummary({ dose, zoneAges, pill }: DoseSummaryProps): ReactEl
 
 const styles = StyleSheet.create({
   pill: { marginBottom: spacing.sm },
-  site: { rowGap: 0 },
+  site: { columnGap: spacing.xs },
   icon: { alignSelf: 'flex-start' },
 });

@@ -49,7 +49,7 @@ const OVERSCROLL_HEIGHT = 1_000;
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   // The 1-point overlaps hide seams at fractional pixel positions.
-  statusBarBackdrop: { marginBottom: -1, backgroundColor: colors.gradientStart },
+  statusBarBackdrop: { marginBottom: -1, zIndex: 1, backgroundColor: colors.gradientStart },
   overscrollBackdrop: {
     height: OVERSCROLL_HEIGHT,
     marginTop: -OVERSCROLL_HEIGHT,

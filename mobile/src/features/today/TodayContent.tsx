@@ -6,7 +6,7 @@ import type { TodayOverview } from '@/db/todayOverview';
 import { CardList } from '@/design/Card';
 import { IconTile } from '@/design/IconTile';
 import { ItemRow } from '@/design/ItemRow';
-import { Row } from '@/design/Layout';
+import { EqualColumns } from '@/design/Layout';
 import { useI18n } from '@/i18n/useI18n';
 import { CheckInTile } from '../checkIns/CheckInTile';
 import { useToday } from '../common/clock';
@@ -74,15 +74,10 @@ export function TodayContent({ overview }: { overview: TodayOverview }): ReactEl
         </CardList>
       )}
       <DayLogs date={today} logs={logs} />
-      <Row align="stretch">
-        {/* A flex item's padding adds to its share, so each tile gets an unpadded half. */}
-        <Row align="stretch" fill>
-          <CheckInTile />
-        </Row>
-        <Row align="stretch" fill>
-          <WeightTile />
-        </Row>
-      </Row>
+      <EqualColumns>
+        <CheckInTile />
+        <WeightTile />
+      </EqualColumns>
     </>
   );
 }

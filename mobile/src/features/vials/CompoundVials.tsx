@@ -4,12 +4,10 @@ import { useState, type ReactElement } from 'react';
 import type { Compound } from '@/core/model';
 import { readCompoundVials } from '@/db/vialOverview';
 import { TextButton } from '@/design/Button';
-import { Card, CardList } from '@/design/Card';
+import { CardList } from '@/design/Card';
+import { EmptySection } from '@/design/EmptyState';
 import { SectionHeading } from '@/design/Heading';
-import { Illustration } from '@/design/Illustration';
 import { ItemRow } from '@/design/ItemRow';
-import { Row } from '@/design/Layout';
-import { Text } from '@/design/Text';
 import { useToday } from '@/features/common/clock';
 import { useLogbookQuery } from '@/features/common/logbookQueries';
 import { QueryContent } from '@/features/common/QueryContent';
@@ -43,14 +41,7 @@ export function CompoundVials({ compound }: { compound: Compound }): ReactElemen
       <QueryContent query={query}>
         {({ openVials, finishedVials, hasOlderVials, vialInUseId, schedules }) =>
           openVials.length + finishedVials.length === 0 ? (
-            <Card>
-              <Row>
-                <Illustration name="vials" width={88} />
-                <Text variant="caption" color="secondaryText">
-                  {t('vials.list.emptyHint')}
-                </Text>
-              </Row>
-            </Card>
+            <EmptySection illustration="vials" hint={t('vials.list.emptyHint')} />
           ) : (
             <CardList>
               {openVials.map((usage) => (

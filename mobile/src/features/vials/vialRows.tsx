@@ -46,7 +46,7 @@ export function OpenVialRow({ usage, category, schedules }: OpenVialRowProps): R
         title={title}
         subtitle={subtitle}
         leading={<VialIcon color={category} />}
-        trailing={
+        badge={
           remainder.type === 'known' && (
             <Pill label={remainderText} tone={isVialEmpty(remainder) ? 'warning' : 'accent'} />
           )

@@ -53,6 +53,7 @@ export function WeightChartPager({
     <>
       {range && <WeightHeadline period={period} range={range} compound={compound} />}
       <FlatList
+        focusable
         ref={listRef}
         testID="weightChartPages"
         horizontal

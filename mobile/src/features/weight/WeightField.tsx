@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { TextInput, View } from 'react-native';
 import { getRecordedDate } from '@/core/calendar';
-import { listAmbiguousReadings, parseDecimalInput } from '@/core/decimalInput';
+import { parseDecimalInput } from '@/core/decimalInput';
 import type { WeightEntry, WeightUnit } from '@/core/model';
 import { toDisplayWeight } from '@/core/weightUnits';
-import { Button, IconButton } from '@/design/Button';
+import { IconButton } from '@/design/Button';
 import { FieldError } from '@/design/Field';
 import { Column, Row } from '@/design/Layout';
 import { Text } from '@/design/Text';
@@ -15,6 +15,7 @@ import { createThemedStyles, useTheme } from '@/design/theme';
 import { fontFamily, radius, spacing } from '@/design/tokens';
 import { useI18n } from '@/i18n/useI18n';
 import { useToday } from '../common/clock';
+import { ReadingButtons } from '../common/forms/DecimalInput';
 import { useField } from '../common/forms/useField';
 import { WeightUnitControl } from './WeightUnitControl';
 
@@ -80,10 +81,11 @@ export function WeightField({ entry, latestEntry }: WeightFieldProps): ReactElem
           accessibilityHint={message}
           autoFocus={entry === null}
           inputMode="decimal"
+          enterKeyHint="done"
           selectTextOnFocus
           maxFontSizeMultiplier={1}
           placeholder="0"
-          placeholderTextColor={colors.outline}
+          placeholderTextColor={colors.secondaryText}
           selectionColor={colors.accent}
           value={text}
           onChangeText={setText}
@@ -92,21 +94,7 @@ export function WeightField({ entry, latestEntry }: WeightFieldProps): ReactElem
         {renderStepButton('increase')}
       </Row>
       {message && <FieldError message={message} />}
-      {isAmbiguous && (
-        <Row gap="sm" wrap>
-          {listAmbiguousReadings(text)
-            .map(formatInput)
-            .map((reading) => (
-              <Button
-                key={reading}
-                label={reading}
-                variant="secondary"
-                size="small"
-                onPress={() => setText(reading)}
-              />
-            ))}
-        </Row>
-      )}
+      {isAmbiguous && <ReadingButtons text={text} onSelect={setText} />}
       {!message && latestEntry && (
         <Text variant="caption" color="secondaryText" align="center">
           {t('weight.editor.last', {

@@ -11,7 +11,7 @@ import { IconButton } from '@/design/Button';
 import { TouchableCard } from '@/design/Card';
 import { Sparkline } from '@/design/charts/Sparkline';
 import { IconTile } from '@/design/IconTile';
-import { Column, Row } from '@/design/Layout';
+import { Row } from '@/design/Layout';
 import { Text } from '@/design/Text';
 import { spacing } from '@/design/tokens';
 import { useI18n } from '@/i18n/useI18n';
@@ -45,7 +45,7 @@ export function WeightTile(): ReactElement {
   const { status, detail } = describeLatestEntry();
   const points = data?.samples.map(({ day, kg }) => ({ day, value: kg })) ?? [];
   return (
-    <Column fill>
+    <View style={styles.tile}>
       <TouchableCard
         accessibilityLabel={t('weight.tile.label', { status, detail })}
         onPress={() => router.push(data?.latestEntry === null ? '/weight/new' : '/weight')}
@@ -73,11 +73,12 @@ export function WeightTile(): ReactElement {
           onPress={() => router.push('/weight/new')}
         />
       </View>
-    </Column>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  tile: { flexGrow: 1 },
   card: { flexGrow: 1, gap: spacing.sm },
   heading: { paddingRight: spacing.xl },
   // A sibling of the card, because a screen reader cannot reach a button inside another.

@@ -12,7 +12,7 @@ export interface DecimalInputProps extends TextFieldProps {
 
 /** A number field. For text such as "5,000" it offers both readings as buttons. */
 export function DecimalInput({ value, onChangeText, ...field }: DecimalInputProps): ReactElement {
-  const { t, decimalSeparator, formatInput } = useI18n();
+  const { t, decimalSeparator } = useI18n();
   const result = parseDecimalInput(value, decimalSeparator);
   const isAmbiguous = 'error' in result && result.error === 'ambiguous';
   return (
@@ -25,21 +25,31 @@ export function DecimalInput({ value, onChangeText, ...field }: DecimalInputProp
         onChangeText={onChangeText}
         error={isAmbiguous ? t('common.validation.numberAmbiguous') : field.error}
       />
-      {isAmbiguous && (
-        <Row gap="sm" wrap>
-          {listAmbiguousReadings(value)
-            .map(formatInput)
-            .map((reading) => (
-              <Button
-                key={reading}
-                label={reading}
-                variant="secondary"
-                size="small"
-                onPress={() => onChangeText(reading)}
-              />
-            ))}
-        </Row>
-      )}
+      {isAmbiguous && <ReadingButtons text={value} onSelect={onChangeText} />}
     </Column>
+  );
+}
+
+interface ReadingButtonsProps {
+  text: string;
+  onSelect: (reading: string) => void;
+}
+
+/** One button for each number that an ambiguous `text` can mean. */
+export function ReadingButtons({ text, onSelect }: ReadingButtonsProps): ReactElement {
+  const { formatInput } = useI18n();
+  const readings = listAmbiguousReadings(text).map(formatInput);
+  return (
+    <Row gap="sm" wrap>
+      {readings.map((reading) => (
+        <Button
+          key={reading}
+          label={reading}
+          variant="secondary"
+          size="small"
+          onPress={() => onSelect(reading)}
+        />
+      ))}
+    </Row>
   );
 }

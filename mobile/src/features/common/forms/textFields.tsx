@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Card } from '@/design/Card';
+import { NoteCard } from '@/design/NoteCard';
 import { TextField, type TextFieldProps } from '@/design/TextField';
 import { useI18n } from '@/i18n/useI18n';
 import { DecimalInput } from './DecimalInput';
@@ -26,14 +26,15 @@ export function FormDecimalField({ name, ...props }: FormTextFieldProps): ReactE
 
 export function FormNoteCard({ name = 'note' }: { name?: string }): ReactElement {
   const { t } = useI18n();
+  const { value, onChange, error, inputRef } = useField<string>(name);
   return (
-    <Card>
-      <FormTextField
-        name={name}
-        label={t('common.note')}
-        placeholder={t('common.notePlaceholder')}
-        multiline
-      />
-    </Card>
+    <NoteCard
+      ref={inputRef}
+      label={t('common.note')}
+      placeholder={t('common.notePlaceholder')}
+      value={value}
+      onChangeText={onChange}
+      error={error}
+    />
   );
 }
