@@ -5,6 +5,8 @@ export interface LaunchOptions {
   scenario: string | null;
   hasPro: boolean;
   isMenuVisible: boolean;
+  /** Simulates the phone's text size setting in a browser; 2 is 200%. */
+  textScale: number;
 }
 
 const MENU_STORAGE_KEY = 'cadra.menu';
@@ -14,15 +16,17 @@ function consumeUrlParameters(): LaunchOptions {
   const url = new URL(window.location.href);
   const scenario = url.searchParams.get('scenario');
   const hasPro = url.searchParams.get('pro') === '1';
+  const textScale = Number(url.searchParams.get('textScale') ?? 1);
   const menu = url.searchParams.get('menu') ?? (scenario === null ? null : '0');
   if (menu !== null) sessionStorage.setItem(MENU_STORAGE_KEY, menu);
 
-  ['scenario', 'pro', 'menu'].forEach((name) => url.searchParams.delete(name));
+  ['scenario', 'pro', 'menu', 'textScale'].forEach((name) => url.searchParams.delete(name));
   window.history.replaceState(window.history.state, '', url);
-  return { scenario, hasPro, isMenuVisible: sessionStorage.getItem(MENU_STORAGE_KEY) !== '0' };
+  const isMenuVisible = sessionStorage.getItem(MENU_STORAGE_KEY) !== '0';
+  return { scenario, hasPro, isMenuVisible, textScale };
 }
 
 export const launchOptions: LaunchOptions =
   Platform.OS === 'web'
     ? consumeUrlParameters()
-    : { scenario: null, hasPro: false, isMenuVisible: true };
+    : { scenario: null, hasPro: false, isMenuVisible: true, textScale: 1 };

@@ -2,12 +2,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { reloadAppAsync } from 'expo';
 import type { DevServices } from '../DevServices';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
+import { launchOptions } from '../launchOptions';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
 import { createBrowserFileExchange } from './createBrowserFileExchange';
 import { createBrowserNotifications } from './createBrowserNotifications';
 import { createBrowserPhotoStore } from './createBrowserPhotoStore';
 import { openBrowserDatabase } from './openBrowserDatabase';
 import { readBrowserLocale } from './readBrowserLocale';
+import { simulateTextScale } from './simulateTextScale';
 
 export type BrowserServices = DevServices & Omit<FakeServices, 'flags' | 'deviceLocale'>;
 
@@ -21,6 +23,7 @@ declare global {
 }
 
 export async function createBrowserServices(): Promise<BrowserServices> {
+  if (launchOptions.textScale !== 1) simulateTextScale(launchOptions.textScale);
   const [database, photos] = await Promise.all([openBrowserDatabase(), createBrowserPhotoStore()]);
   const fakes = { ...createFakeServices(database), notifications: createBrowserNotifications() };
 

@@ -24,6 +24,10 @@
         margin: 0 auto;
         overflow: hidden;
       }
+      /* A multiline input grows with its text, as on a phone. */
+      textarea {
+        field-sizing: content;
+      }
       /* A sheet renders outside #root. */
       @media (width > 430px) {
         [aria-modal='true'] div:has(> [role='heading']) {
