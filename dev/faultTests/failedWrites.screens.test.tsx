@@ -14,7 +14,7 @@ const CASES = [
   { url: '/compounds/compound/edit', control: 'Save compound', prepare: typeNote },
   { url: '/compounds/unused', control: 'Delete compound' },
   { url: '/compounds/archived', control: 'Restore compound' },
-  { url: '/schedules/schedule', control: 'Save schedule', prepare: () => fillField('Amount', '4') },
+  { url: '/schedules/schedule', control: 'Save schedule', prepare: () => fillField('First amount', '4') },
   { url: '/schedules/schedule', control: 'Delete schedule' },
   { url: '/doses/new?compoundId=compound', control: 'Save dose' },
   { url: '/doses/dose', control: 'Save dose', prepare: typeNote },

@@ -43,6 +43,7 @@ const WEIGHTED_ACTIONS = Object.entries(ACTIONS).flatMap(([name, runAction]) =>
 );
 
 async function runSimulation(seed: number, stepCount: number): Promise<{ writeCount: number }> {
+  process.env.TZ ??= 'Europe/Berlin';
   mock.timers.enable({ apis: ['Date'], now: START_TIME });
   const database = drizzle(new SQLite(':memory:'));
   // tsx cannot import the app's migration index, which imports .sql files.

@@ -90,6 +90,25 @@ it('rolls a failed transaction back', async () => {
   expect(database.select().from(compounds).all()).toHaveLength(1);
 });
 
+it('rolls back on a full disk, and writes again once there is space', async () => {
+  const database = await openDatabaseWithCompound();
+  const replaceCompounds = () =>
+    database.transaction((transaction) => {
+      transaction.delete(compounds).run();
+      transaction
+        .insert(compounds)
+        .values(buildCompound({ notes: 'x'.repeat(100_000) }))
+        .run();
+    });
+
+  database.all(sql`PRAGMA max_page_count = 1`);
+  expect(replaceCompounds).toThrow();
+  expect(database.select().from(compounds).all()).toEqual([buildCompound()]);
+
+  database.all(sql`PRAGMA max_page_count = 1000`);
+  expect(replaceCompounds).not.toThrow();
+});
+
 it('throws on a corrupt file and leaves it as it is', () => {
   const filePath = path.join(directoryPath, 'logbook.db');
   const content = 'not a database'.repeat(100);
