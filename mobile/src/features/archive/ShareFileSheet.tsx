@@ -1,5 +1,6 @@
 import LockOpen from 'lucide-react-native/icons/lock-open';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import type { ReportProgress } from '@/core/progress';
 import { Notice } from '@/design/Notice';
 import { useI18n } from '@/i18n/useI18n';
@@ -8,6 +9,7 @@ import { useServices } from '../common/useServices';
 import { TaskProgress } from './TaskProgress';
 import { useProgressTask } from './useProgressTask';
 import { useWaitUntilUnlocked } from './useWaitUntilUnlocked';
+import { useWaitUntilUnmounted } from './useWaitUntilUnmounted';
 
 interface ShareFileSheetProps {
   isVisible: boolean;
@@ -25,6 +27,7 @@ interface ShareFileSheetProps {
 
 /** Explains a file, writes it with progress, and hands it to the system's share sheet. */
 export function ShareFileSheet({
+  isVisible,
   actionLabel,
   progressLabel,
   writeFile,
@@ -37,13 +40,18 @@ export function ShareFileSheet({
   const { fileExchange } = useServices();
   const { state, start, reset } = useProgressTask();
   const waitUntilUnlocked = useWaitUntilUnlocked();
+  const { viewRef: contentRef, waitUntilUnmounted } = useWaitUntilUnmounted();
+  const [isSharing, setIsSharing] = useState(false);
 
   async function writeAndShare(reportProgress: ReportProgress): Promise<void> {
     const fileName = await writeFile(reportProgress);
+    // On iOS, closing a modal under the share sheet dismisses only the share sheet, and the empty
+    // modal then blocks every touch. The content unmounts once the native modal is gone.
+    setIsSharing(true);
+    await waitUntilUnmounted();
     // The share sheet would open above the lock screen and hand the logbook to anyone.
     await waitUntilUnlocked();
     await reportProgress(1);
-    // This sheet stays open meanwhile: on iOS, closing a modal closes the share sheet above it.
     await fileExchange.shareExport(fileName);
     onShared?.();
     onClose();
@@ -52,23 +60,28 @@ export function ShareFileSheet({
   return (
     <ConfirmSheet
       {...sheet}
+      isVisible={isVisible && !isSharing}
       confirmLabel={state.status === 'failed' ? t('common.retry') : actionLabel}
       isConfirmDisabled={state.status === 'running'}
-      onConfirm={() => start(writeAndShare)}
+      onConfirm={() =>
+        start((reportProgress) => writeAndShare(reportProgress).finally(() => setIsSharing(false)))
+      }
       onClose={() => {
         reset();
         onClose();
       }}
     >
-      {state.status === 'idle' && (
-        <Notice tone="neutral" icon={LockOpen} message={t('backup.unencryptedNote')} />
-      )}
-      {state.status === 'running' && (
-        <TaskProgress label={progressLabel} fraction={state.fraction ?? 0} />
-      )}
-      {state.status === 'failed' && (
-        <Notice tone="error" message={describeError?.(state.error) ?? t('backup.writeFailed')} />
-      )}
+      <View ref={contentRef}>
+        {state.status === 'idle' && (
+          <Notice tone="neutral" icon={LockOpen} message={t('backup.unencryptedNote')} />
+        )}
+        {state.status === 'running' && (
+          <TaskProgress label={progressLabel} fraction={state.fraction ?? 0} />
+        )}
+        {state.status === 'failed' && (
+          <Notice tone="error" message={describeError?.(state.error) ?? t('backup.writeFailed')} />
+        )}
+      </View>
     </ConfirmSheet>
   );
 }

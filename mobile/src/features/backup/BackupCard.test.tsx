@@ -1,7 +1,7 @@
 import { findBackupProblem } from '@cadra/dev/testing/backupFiles';
 import { buildLogbookTables, storeLogbook } from '@cadra/dev/testing/logbookSamples';
 import { flushUpdates, pressControl, renderApp } from '@cadra/dev/testing/renderApp';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 let services;
 
@@ -18,6 +18,7 @@ afterEach(() => jest.mocked(console.error).mockRestore());
 
 test('a valid backup reaches the share sheet under the day’s date', async () => {
   await pressControl('Create backup');
+  await waitFor(() => expect(services.fileExchange.sharedFiles).not.toEqual([]));
   const [{ fileName, bytes }] = services.fileExchange.sharedFiles;
   expect(fileName).toBe('cadra-backup-2027-01-11.zip');
   expect(await findBackupProblem(bytes)).toBeNull();
@@ -38,13 +39,14 @@ test('a double tap shares one file', async () => {
   const button = screen.getByRole('button', { name: 'Create backup' });
   fireEvent.press(button);
   fireEvent.press(button);
-  await flushUpdates();
+  await screen.findByText('Last backup: Today');
   expect(services.fileExchange.sharedFiles).toHaveLength(1);
 });
 
 test('a cancelled backup shares nothing', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Create backup' }));
   fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull());
   await flushUpdates();
   expect(services.fileExchange.sharedFiles).toEqual([]);
 });

@@ -2,7 +2,7 @@ import { buildDoseLog, buildWeightEntry } from '@cadra/dev/testing/builders';
 import { parseCsv, readCsvFiles } from '@cadra/dev/testing/csvFiles';
 import { buildLogbookTables, storeLogbook } from '@cadra/dev/testing/logbookSamples';
 import { pressControl, renderApp } from '@cadra/dev/testing/renderApp';
-import { screen } from 'expo-router/testing-library';
+import { screen, waitFor } from 'expo-router/testing-library';
 import { insertRows } from '@/db/rows';
 import { weightEntries } from '@/db/schema';
 import { createTranslate } from '@/i18n/createTranslate';
@@ -11,6 +11,7 @@ import { selectLanguage } from '@/i18n/languageSupport';
 async function exportRecords(services, fileName, t = createTranslate('en')) {
   await pressControl(new RegExp(`^${t('backup.csv.title')}`));
   await pressControl(t('backup.csv.action'));
+  await waitFor(() => expect(services.fileExchange.sharedFiles).toHaveLength(1));
   return parseCsv(readCsvFiles(services.fileExchange.sharedFiles[0].bytes)[fileName]);
 }
 
