@@ -12,7 +12,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { progressPhotos } from '@/db/schema';
 import { updateSettings } from '@/db/settings';
 
-const mockCamera = { permission: null, takePicture: jest.fn() };
+const mockCamera = { permission: null, requestCount: 0, takePicture: jest.fn() };
 
 jest.mock('expo-camera', () => {
   const { createPermissionHook } = jest.requireActual('expo');
@@ -34,7 +34,10 @@ jest.mock('expo-camera', () => {
     CameraView,
     useCameraPermissions: createPermissionHook({
       getMethod: getPermission,
-      requestMethod: getPermission,
+      requestMethod: () => {
+        mockCamera.requestCount += 1;
+        return getPermission();
+      },
     }),
   };
 });
@@ -51,6 +54,7 @@ async function advanceSeconds(secondCount) {
 
 beforeEach(() => {
   mockCamera.permission = { granted: true };
+  mockCamera.requestCount = 0;
   mockCamera.takePicture = jest.fn(async (facing) => ({ uri: `file:///cache/${facing}.jpg` }));
 });
 
@@ -206,4 +210,11 @@ test('the camera is off while the app is locked', async () => {
   await advanceTime(90_000);
   await setAppState('active');
   expect(screen.queryByTestId('camera', { includeHiddenElements: true })).toBeNull();
+});
+
+test('with the lock on, a return from the permission dialog does not request again', async () => {
+  await renderCamera((database) => updateSettings(database, { lockEnabled: true }));
+  await setAppState('background');
+  await setAppState('active');
+  expect(mockCamera.requestCount).toBe(1);
 });

@@ -70,17 +70,18 @@ function NewPhotoEditor(): ReactElement {
   if (captureUri === null) {
     return (
       <>
-        {isLocked || !isFocused ? (
-          <CameraFrame>{null}</CameraFrame>
-        ) : (
-          <CameraPermissionGate>
+        {/* Android's permission request backgrounds the app, so a remount would request in a loop. */}
+        <CameraPermissionGate>
+          {isLocked || !isFocused ? (
+            <CameraFrame>{null}</CameraFrame>
+          ) : (
             <Viewfinder
               settings={cameraSettings}
               onSettingsChange={setCameraSettings}
               onCapture={reviewCapture}
             />
-          </CameraPermissionGate>
-        )}
+          )}
+        </CameraPermissionGate>
         <DiscardGuard hasChanges={isDirty} isClosing={editor.isClosing} />
       </>
     );
