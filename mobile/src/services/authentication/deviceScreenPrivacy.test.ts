@@ -24,3 +24,13 @@ it.each([
   await deviceScreenPrivacy.setAppSwitcherHidden(false);
   expect(mockWindow).toEqual({ isSecure: false, blurIntensity: 0 });
 });
+
+it('protects the new window of a recreated Android activity', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  await deviceScreenPrivacy.setAppSwitcherHidden(true);
+  mockWindow.isSecure = false;
+
+  await deviceScreenPrivacy.setAppSwitcherHidden(true);
+
+  expect(mockWindow.isSecure).toBe(true);
+});
