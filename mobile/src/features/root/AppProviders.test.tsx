@@ -1,7 +1,13 @@
 import { createFakeServices } from '@cadra/dev/fakes/createFakeServices';
 import { buildCompound } from '@cadra/dev/testing/builders';
 import { createTestDatabase } from '@cadra/dev/testing/createTestDatabase';
-import { launchApp, pressControl, renderApp, setAppState } from '@cadra/dev/testing/renderApp';
+import {
+  fillField,
+  launchApp,
+  pressControl,
+  renderApp,
+  setAppState,
+} from '@cadra/dev/testing/renderApp';
 import { screen } from '@testing-library/react-native';
 import { sql } from 'drizzle-orm';
 import { listCompounds, saveCompound } from '@/db/compounds';
@@ -78,4 +84,25 @@ test('a new time zone restarts the runtime on foreground', async () => {
   deviceLocale.updateSettings({ timeZone: 'America/New_York' });
   await setAppState('active');
   expect(deviceLocale.restartCount).toBe(1);
+});
+
+describe('a new time zone while a form has changes', () => {
+  let deviceLocale;
+
+  beforeEach(async () => {
+    ({ deviceLocale } = await renderApp({ url: '/weight/new' }));
+    await fillField('Weight in kg', '82.4');
+    deviceLocale.updateSettings({ timeZone: 'America/New_York' });
+    await setAppState('active');
+  });
+
+  test('does not restart the runtime', () => {
+    expect(deviceLocale.restartCount).toBe(0);
+  });
+
+  test('restarts it on the first foreground after saving', async () => {
+    await pressControl('Save weight');
+    await setAppState('active');
+    expect(deviceLocale.restartCount).toBe(1);
+  });
 });

@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { createI18n } from '@/i18n/createI18n';
 import { I18nContext } from '@/i18n/useI18n';
+import { hasUnsavedChanges } from '../common/forms/unsavedChanges';
 import { logError } from '../common/logError';
 import { useOnForeground } from '../common/useOnForeground';
 import { useServices } from '../common/useServices';
@@ -14,7 +15,8 @@ export function LocaleProvider({ children }: { children: ReactNode }): ReactElem
   useOnForeground(() => {
     const currentSettings = deviceLocale.readSettings();
     if (currentSettings.timeZone !== settings.timeZone) {
-      deviceLocale.restartRuntime().catch(logError);
+      // `settings` keeps the old time zone, so the next foreground tries again.
+      if (!hasUnsavedChanges()) deviceLocale.restartRuntime().catch(logError);
     } else if (JSON.stringify(currentSettings) !== JSON.stringify(settings)) {
       setSettings(currentSettings);
     }

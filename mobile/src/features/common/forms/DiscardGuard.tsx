@@ -3,6 +3,7 @@ import { usePreventRemove, type NavigationAction } from 'expo-router/react-navig
 import { useState, type ReactElement } from 'react';
 import { useI18n } from '@/i18n/useI18n';
 import { ConfirmSheet } from '../ConfirmSheet';
+import { useTrackUnsavedChanges } from './unsavedChanges';
 
 interface DiscardGuardProps {
   hasChanges: boolean;
@@ -14,6 +15,7 @@ export function DiscardGuard({ hasChanges, isClosing }: DiscardGuardProps): Reac
   const { t } = useI18n();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  useTrackUnsavedChanges(hasChanges);
 
   usePreventRemove(hasChanges, ({ data }) => {
     if (isClosing()) navigation.dispatch(data.action);
