@@ -1,4 +1,4 @@
-import { Redirect, Stack } from 'expo-router';
+import { DarkTheme, DefaultTheme, Redirect, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { useTheme } from '@/design/theme';
@@ -12,21 +12,30 @@ import { EntitlementRefresh } from '../pro/EntitlementRefresh';
 import { ReminderSync } from '../reminders/ReminderSync';
 
 export function RootLayout(): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  // The native stack shows this background behind the screens during a transition.
+  const navigationTheme = {
+    ...baseTheme,
+    colors: { ...baseTheme.colors, background: colors.background },
+  };
   const isMotionReduced = useReducedMotion();
   return (
     <LockGate>
       <StatusBar style="auto" />
-      <Stack
-        screenOptions={{
-          headerShown: false,
-          animation: isMotionReduced ? 'fade' : 'default',
-          contentStyle: { backgroundColor: colors.background },
-        }}
-        screenLayout={({ route, children }) => (
-          <FirstLaunchGuard routeName={route.name}>{children}</FirstLaunchGuard>
-        )}
-      />
+      <ThemeProvider value={navigationTheme}>
+        <Stack
+          screenOptions={{
+            headerShown: false,
+            animation: isMotionReduced ? 'fade' : 'default',
+            // From iOS 26 a swipe anywhere goes back by default, which competes with the sliders.
+            fullScreenGestureEnabled: false,
+          }}
+          screenLayout={({ route, children }) => (
+            <FirstLaunchGuard routeName={route.name}>{children}</FirstLaunchGuard>
+          )}
+        />
+      </ThemeProvider>
       <ToastHost />
       <ReminderSync />
       <EntitlementRefresh />
