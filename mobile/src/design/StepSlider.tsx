@@ -1,6 +1,6 @@
 import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type AccessibilityActionEvent } from 'react-native';
 import { createThemedStyles } from './theme';
 import { MIN_TARGET_SIZE, radius } from './tokens';
 
@@ -14,7 +14,12 @@ interface StepSliderProps {
   onChange: (value: number) => void;
 }
 
-/** The system slider handles touch and screen readers; a thicker track is drawn beneath it. */
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+/**
+ * The system slider handles touch, and a thicker track is drawn beneath it. The container serves
+ * screen readers, since the library's iOS view exposes neither a value nor the adjustable trait.
+ */
 export function StepSlider({
   accessibilityLabel,
   valueText,
@@ -25,29 +30,46 @@ export function StepSlider({
 }: StepSliderProps): ReactElement {
   const styles = useStyles();
   const position = `${((value - min) / (max - min)) * 100}%` as const;
+
+  function stepValue({ nativeEvent }: AccessibilityActionEvent): void {
+    const nextValue = value + (nativeEvent.actionName === 'increment' ? 1 : -1);
+    if (nextValue >= min && nextValue <= max) onChange(nextValue);
+  }
+
   return (
-    <View style={styles.container}>
+    <View
+      accessible
+      // On iOS, `role="slider"` does not set the adjustable trait.
+      accessibilityRole="adjustable"
+      accessibilityLabel={accessibilityLabel}
+      aria-valuemin={min}
+      aria-valuemax={max}
+      aria-valuenow={value}
+      aria-valuetext={valueText}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={stepValue}
+      style={styles.container}
+    >
       <View style={styles.track}>
         <View style={[styles.fill, { width: position }]} />
         <View style={[styles.thumb, { left: position }]} />
       </View>
-      <Slider
-        accessibilityLabel={accessibilityLabel}
-        aria-valuemin={min}
-        aria-valuemax={max}
-        aria-valuenow={value}
-        aria-valuetext={valueText}
-        minimumValue={min}
-        maximumValue={max}
-        step={1}
-        value={value}
-        onValueChange={onChange}
-        tapToSeek
-        minimumTrackTintColor="transparent"
-        maximumTrackTintColor="transparent"
-        thumbTintColor="transparent"
-        style={styles.slider}
-      />
+      <View aria-hidden style={styles.slider}>
+        <Slider
+          minimumValue={min}
+          maximumValue={max}
+          step={1}
+          value={value}
+          onValueChange={onChange}
+          tapToSeek
+          minimumTrackTintColor="transparent"
+          maximumTrackTintColor="transparent"
+          thumbTintColor="transparent"
+          // A sized thumb is a plain image in the tint color, without the system thumb's shadow.
+          thumbSize={THUMB_SIZE}
+          style={styles.slider}
+        />
+      </View>
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { buildCheckIn } from '@cadra/dev/testing/builders';
 import { fillField, flushUpdates, pressControl, renderApp } from '@cadra/dev/testing/renderApp';
-import { fireEvent, screen } from '@testing-library/react-native';
+import Slider from '@react-native-community/slider';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { sql } from 'drizzle-orm';
 import { saveCheckIn } from '@/db/checkIns';
 import { checkIns } from '@/db/schema';
@@ -11,7 +12,8 @@ const storeCheckIn = (database) => saveCheckIn(database, buildCheckIn());
 const listStoredCheckIns = (database) => database.select().from(checkIns).all();
 
 async function setScore(label, score) {
-  fireEvent(await screen.findByLabelText(label), 'valueChange', score);
+  const slider = within(await screen.findByLabelText(label)).UNSAFE_getByType(Slider);
+  fireEvent(slider, 'valueChange', score);
   await flushUpdates();
 }
 
