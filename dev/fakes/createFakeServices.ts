@@ -55,6 +55,7 @@ export function createFakeServices(database: Database): FakeServices {
     insights: createFakeInsightsClient(),
     health: createFakeHealthClient(),
     DateTimeInput: FakeDateTimeInput,
+    isScreenReaderEnabled: async () => false,
     callCounts,
     async playSaveHaptic() {
       callCounts.playSaveHaptic += 1;

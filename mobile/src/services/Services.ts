@@ -40,6 +40,7 @@ export interface Services {
   health: HealthClient | null;
   DateTimeInput: ComponentType<DateTimeInputProps>;
   playSaveHaptic(): Promise<void>;
+  isScreenReaderEnabled(): Promise<boolean>;
   /** Opens this app's page in the system settings. */
   openSystemSettings(): Promise<void>;
 }

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { nativeApplicationVersion } from 'expo-application';
 import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { Linking, Platform } from 'react-native';
+import { AccessibilityInfo, Linking, Platform } from 'react-native';
 import { createDeviceAuthenticator } from './authentication/createDeviceAuthenticator';
 import { deviceScreenPrivacy } from './authentication/deviceScreenPrivacy';
 import { disconnectedBilling } from './billing/disconnectedBilling';
@@ -39,6 +39,7 @@ export async function createDeviceServices(): Promise<Services> {
     health: await createAppleHealthClient(),
     DateTimeInput: Platform.OS === 'android' ? AndroidDateTimeInput : IosDateTimeInput,
     playSaveHaptic: () => impactAsync(ImpactFeedbackStyle.Light),
+    isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
     openSystemSettings: () => Linking.openSettings(),
   };
 }

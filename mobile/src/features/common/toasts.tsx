@@ -1,9 +1,11 @@
+import { useQuery } from '@tanstack/react-query';
 import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { LockedContext } from '@/design/LockedContext';
 import { ReportFooterHeightContext } from '@/design/PinnedFooter';
 import { Toast } from '@/design/Toast';
 import { useI18n } from '@/i18n/useI18n';
 import { logError } from './logError';
+import { useServices } from './useServices';
 
 export interface ToastRequest {
   message: string;
@@ -20,6 +22,8 @@ interface ActiveToast extends ToastRequest {
 
 const BRIEF_DURATION_MS = 3_500;
 const EXTENDED_DURATION_MS = 7_000;
+/** Long enough to hear the message and move the focus to the last element on the screen. */
+const SCREEN_READER_UNDO_DURATION_MS = 30_000;
 
 const ToastContext = createContext<ActiveToast | null>(null);
 const FooterHeightContext = createContext(0);
@@ -28,16 +32,15 @@ const ShowToastContext = createContext<((request: ToastRequest) => void) | null>
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<ActiveToast | null>(null);
   const [footerHeight, setFooterHeight] = useState(0);
+  const duration = useToastDuration(toast);
 
   useEffect(() => {
     if (!toast) return;
-    const duration = toast.onUndo || toast.isError ? EXTENDED_DURATION_MS : BRIEF_DURATION_MS;
     const timer = setTimeout(() => setToast(null), duration);
-    return () => {
-      clearTimeout(timer);
-      toast.onClosed?.();
-    };
-  }, [toast]);
+    return () => clearTimeout(timer);
+  }, [toast, duration]);
+
+  useEffect(() => () => toast?.onClosed?.(), [toast]);
 
   function showToast(request: ToastRequest): void {
     setToast((previous) => ({ ...request, sequenceNumber: (previous?.sequenceNumber ?? 0) + 1 }));
@@ -52,6 +55,17 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
       </ReportFooterHeightContext>
     </ShowToastContext>
   );
+}
+
+function useToastDuration(toast: ActiveToast | null): number {
+  const { isScreenReaderEnabled } = useServices();
+  const { data: hasScreenReader } = useQuery({
+    queryKey: ['screenReader', toast?.sequenceNumber],
+    queryFn: isScreenReaderEnabled,
+    enabled: toast?.onUndo !== undefined,
+  });
+  if (toast?.onUndo) return hasScreenReader ? SCREEN_READER_UNDO_DURATION_MS : EXTENDED_DURATION_MS;
+  return toast?.isError ? EXTENDED_DURATION_MS : BRIEF_DURATION_MS;
 }
 
 export function ToastHost(): ReactElement | null {
