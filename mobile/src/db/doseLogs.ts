@@ -1,7 +1,7 @@
-import { and, desc, eq, gte, lte, ne, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, lte, ne, sql, type SQL } from 'drizzle-orm';
 import { toRecordedDateTime, type LocalDate } from '@/core/calendar';
 import type { Compound, DoseLog } from '@/core/model';
-import type { Database, UndoWrite } from './database';
+import { cacheStatement, type Database, type UndoWrite } from './database';
 import { deleteRow, findRow, saveRow } from './rows';
 import { doseLogs } from './schema';
 
@@ -22,14 +22,13 @@ export interface OccurrenceSkip {
 
 const isTaken = eq(doseLogs.status, 'taken');
 
-function listNewestLogs(database: Database, condition: SQL | undefined, limit: number): DoseLog[] {
+function selectNewestLogs(database: Database, condition: SQL | undefined, limit: number) {
   return database
     .select()
     .from(doseLogs)
     .where(condition)
     .orderBy(desc(doseLogs.takenAt), desc(doseLogs.id))
-    .limit(limit)
-    .all();
+    .limit(limit);
 }
 
 export function findDoseLog(database: Database, id: string): DoseLog | null {
@@ -41,27 +40,31 @@ export function findOccurrenceLog(database: Database, link: OccurrenceLink): Dos
     eq(doseLogs.scheduleId, link.scheduleId),
     eq(doseLogs.scheduledDate, link.scheduledDate),
   );
-  return listNewestLogs(database, condition, 1)[0] ?? null;
+  return selectNewestLogs(database, condition, 1).all()[0] ?? null;
 }
 
 /** The latest taken dose of `compoundId`, or of any compound when it is omitted. */
 export function findLatestDose(database: Database, compoundId?: string): DoseLog | null {
   const isOfCompound = compoundId === undefined ? undefined : eq(doseLogs.compoundId, compoundId);
-  return listNewestLogs(database, and(isTaken, isOfCompound), 1)[0] ?? null;
+  return selectNewestLogs(database, and(isTaken, isOfCompound), 1).all()[0] ?? null;
 }
+
+const getPreviousDoseStatement = cacheStatement((database) => {
+  const condition = and(
+    isTaken,
+    eq(doseLogs.compoundId, sql.placeholder('compoundId')),
+    lte(doseLogs.takenAt, sql.placeholder('takenAt')),
+    ne(doseLogs.id, sql.placeholder('id')),
+  );
+  return selectNewestLogs(database, condition, 1).prepare();
+});
 
 /** The last other taken dose of the same compound, up to the time of `dose`. */
 export function findPreviousDose(
   database: Database,
   dose: Pick<DoseLog, 'id' | 'compoundId' | 'takenAt'>,
 ): DoseLog | null {
-  const condition = and(
-    isTaken,
-    eq(doseLogs.compoundId, dose.compoundId),
-    lte(doseLogs.takenAt, dose.takenAt),
-    ne(doseLogs.id, dose.id),
-  );
-  return listNewestLogs(database, condition, 1)[0] ?? null;
+  return getPreviousDoseStatement(database).all(dose)[0] ?? null;
 }
 
 /** A compound's taken and skipped logs, newest first. A `fromDate` of `null` sets no bound. */
@@ -71,7 +74,11 @@ export function listRecentDoseLogs(
   { fromDate, limit }: { fromDate: LocalDate | null; limit: number },
 ): DoseLog[] {
   const isInRange = fromDate === null ? undefined : gte(doseLogs.takenAt, fromDate);
-  return listNewestLogs(database, and(eq(doseLogs.compoundId, compoundId), isInRange), limit);
+  return selectNewestLogs(
+    database,
+    and(eq(doseLogs.compoundId, compoundId), isInRange),
+    limit,
+  ).all();
 }
 
 /** Inserts or updates `doseLog`. Throws when another log already clears its occurrence. */

@@ -1,5 +1,11 @@
-import { and, desc, eq, gte, inArray, lt, lte, ne, sql } from 'drizzle-orm';
-import { addDays, toInstant, toLocalDate, type LocalDate } from '@/core/calendar';
+import { and, between, desc, eq, inArray, lt, ne, sql } from 'drizzle-orm';
+import {
+  addDays,
+  toInstant,
+  toLocalDate,
+  type LocalDate,
+  type RecordedDateTime,
+} from '@/core/calendar';
 import {
   findPreselectedDose,
   getLookbackDate,
@@ -132,37 +138,44 @@ export function findLastTakenAmount(
   return getLastTakenStatement(database).all({ scheduleId: schedule.id, date })[0] ?? null;
 }
 
+const LAST_DATE = '9999-12-31';
+
+type ClearedDateRow = [scheduleId: string, date: LocalDate, takenAt: RecordedDateTime];
+
+const getClearedDatesStatement = cacheStatement((database) => {
+  const { id, scheduleId, scheduledDate, takenAt } = doseLogs;
+  return database
+    .select({ scheduleId, scheduledDate, takenAt })
+    .from(doseLogs)
+    .where(
+      and(
+        inArray(scheduleId, sql`(SELECT value FROM json_each(${sql.placeholder('scheduleIds')}))`),
+        between(scheduledDate, sql.placeholder('fromDate'), sql.placeholder('toDate')),
+        ne(id, sql.placeholder('excludedLogId')),
+      ),
+    )
+    .prepare();
+});
+
 /** Runs one statement for any number of schedules. */
 function attachClearedDates(
   database: Database,
   schedules: ScheduleDetails[],
-  { today, toDate, excludedLogId }: ClearedDatesQuery,
+  { today, toDate = LAST_DATE, excludedLogId = '' }: ClearedDatesQuery,
 ): TrackedSchedule[] {
   const [fromDate] = schedules.map(({ schedule }) => getLookbackDate(schedule, today)).sort();
   if (fromDate === undefined) return [];
-  const scheduleIds = schedules.map(({ schedule }) => schedule.id);
-  const links = database
-    .select({
-      scheduleId: doseLogs.scheduleId,
-      date: doseLogs.scheduledDate,
-      takenAt: doseLogs.takenAt,
-    })
-    .from(doseLogs)
-    .where(
-      and(
-        inArray(doseLogs.scheduleId, scheduleIds),
-        gte(doseLogs.scheduledDate, fromDate),
-        toDate === undefined ? undefined : lte(doseLogs.scheduledDate, toDate),
-        excludedLogId === undefined ? undefined : ne(doseLogs.id, excludedLogId),
-      ),
-    )
-    .all();
+  const scheduleIds = JSON.stringify(schedules.map(({ schedule }) => schedule.id));
+  const parameters = { scheduleIds, fromDate, toDate, excludedLogId };
+  // `values` skips Drizzle's mapping of each row, which takes longer than the query.
+  const rows = getClearedDatesStatement(database).values(parameters) as ClearedDateRow[];
+
+  const datesById = new Map(
+    schedules.map(({ schedule }) => [schedule.id, new Map<LocalDate, RecordedDateTime>()]),
+  );
+  for (const [scheduleId, date, takenAt] of rows) datesById.get(scheduleId)?.set(date, takenAt);
   return schedules.map((details) => ({
     ...details,
-    clearedDates: new Map(
-      links
-        .filter(({ scheduleId }) => scheduleId === details.schedule.id)
-        .flatMap(({ date, takenAt }) => (date === null ? [] : [[date, takenAt]])),
-    ),
+    clearedDates: datesById.get(details.schedule.id) ?? new Map(),
   }));
 }

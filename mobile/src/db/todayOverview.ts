@@ -1,4 +1,4 @@
-import { and, between, eq, gte, inArray, lt, notExists, or } from 'drizzle-orm';
+import { and, between, eq, gte, inArray, lt, notExists, or, sql } from 'drizzle-orm';
 import { addDays, toLocalDate, toRecordedDateTime, type DateRange } from '@/core/calendar';
 import { getWeekRange, listDayDoses, type CompoundDoseLog, type DayDoses } from '@/core/dayDoses';
 import { calculateDoseRatio, type DoseAmount } from '@/core/doseUnits';
@@ -13,7 +13,7 @@ import { getZoneAges, type ZoneAges } from '@/core/siteRotation';
 import { suggestSiteZones } from '@/core/siteSuggestion';
 import type { SiteZone } from '@/core/siteZones';
 import { listCompounds } from './compounds';
-import type { Database } from './database';
+import { cacheStatement, type Database } from './database';
 import { findLastTakenAmount, listTrackedSchedules } from './dueDoses';
 import { compounds, doseLogs, schedules } from './schema';
 import { readSettings } from './settings';
@@ -80,7 +80,7 @@ export function readTodayOverview(database: Database, now: Date): TodayOverview 
       takenAt: toRecordedDateTime(now),
       rotationDays: readSettings(database).rotationDays,
     }),
-    unusedCompounds: listUnusedCompounds(database),
+    unusedCompounds: getUnusedCompoundsStatement(database).all(),
   };
 }
 
@@ -92,27 +92,33 @@ export function findPreviousStep(database: Database, dose: ScheduledDose): DoseA
   return ratio === null || ratio === 1 ? null : lastTaken;
 }
 
+const getRangeLogsStatement = cacheStatement((database) => {
+  const fromDate = sql.placeholder('fromDate');
+  const isRecordedInRange = and(
+    gte(doseLogs.takenAt, fromDate),
+    lt(doseLogs.takenAt, sql.placeholder('followingDate')),
+  );
+  const isScheduledInRange = and(
+    // Naming the schedules lets SQLite use the occurrence index.
+    inArray(doseLogs.scheduleId, database.select({ id: schedules.id }).from(schedules)),
+    between(doseLogs.scheduledDate, fromDate, sql.placeholder('toDate')),
+  );
+  return database
+    .select()
+    .from(doseLogs)
+    .where(or(isRecordedInRange, isScheduledInRange))
+    .prepare();
+});
+
 /** The logs recorded in `range` and those that clear an occurrence in it, oldest first. */
 function listRangeLogs(
   database: Database,
   { fromDate, toDate }: DateRange,
   allCompounds: Compound[],
 ): CompoundDoseLog[] {
-  const isRecordedInRange = and(
-    gte(doseLogs.takenAt, fromDate),
-    lt(doseLogs.takenAt, addDays(toDate, 1)),
-  );
-  const isScheduledInRange = and(
-    // Naming the schedules lets SQLite use the occurrence index.
-    inArray(doseLogs.scheduleId, database.select({ id: schedules.id }).from(schedules)),
-    between(doseLogs.scheduledDate, fromDate, toDate),
-  );
   const compoundsById = new Map(allCompounds.map((compound) => [compound.id, compound]));
-  return database
-    .select()
-    .from(doseLogs)
-    .where(or(isRecordedInRange, isScheduledInRange))
-    .all()
+  return getRangeLogsStatement(database)
+    .all({ fromDate, toDate, followingDate: addDays(toDate, 1) })
     .sort((first, second) => (first.takenAt < second.takenAt ? -1 : 1))
     .flatMap((doseLog) => {
       const compound = compoundsById.get(doseLog.compoundId);
@@ -120,7 +126,7 @@ function listRangeLogs(
     });
 }
 
-function listUnusedCompounds(database: Database): Compound[] {
+const getUnusedCompoundsStatement = cacheStatement((database) => {
   const hasNoRowsIn = (table: typeof schedules | typeof doseLogs) =>
     notExists(
       database.select({ id: table.id }).from(table).where(eq(table.compoundId, compounds.id)),
@@ -130,5 +136,5 @@ function listUnusedCompounds(database: Database): Compound[] {
     .from(compounds)
     .where(and(eq(compounds.archived, false), hasNoRowsIn(schedules), hasNoRowsIn(doseLogs)))
     .orderBy(compounds.createdAt)
-    .all();
-}
+    .prepare();
+});

@@ -1,7 +1,7 @@
-import { and, desc, eq, inArray, ne, sum } from 'drizzle-orm';
+import { and, desc, eq, inArray, ne, sql, sum, type Placeholder } from 'drizzle-orm';
 import type { Vial } from '@/core/model';
 import type { VialUsage } from '@/core/vialRemainder';
-import type { Database, UndoWrite } from './database';
+import { cacheStatement, type Database, type UndoWrite } from './database';
 import { deleteRow, findRow, saveRow } from './rows';
 import { doseLogs, vials } from './schema';
 
@@ -40,7 +40,7 @@ export function findVial(database: Database, id: string): Vial | null {
   return findRow(database, vials, id);
 }
 
-function selectVials(database: Database, compoundId: string, finished: boolean) {
+function selectVials(database: Database, compoundId: string | Placeholder, finished: boolean) {
   return database
     .select()
     .from(vials)
@@ -48,9 +48,13 @@ function selectVials(database: Database, compoundId: string, finished: boolean) 
     .orderBy(desc(vials.openedOn));
 }
 
+const getOpenVialsStatement = cacheStatement((database) =>
+  selectVials(database, sql.placeholder('compoundId'), false).prepare(),
+);
+
 /** Most recently opened first. */
 export function listOpenVials(database: Database, compoundId: string): Vial[] {
-  return selectVials(database, compoundId, false).all();
+  return getOpenVialsStatement(database).all({ compoundId });
 }
 
 /** Most recently opened first. */
