@@ -49,7 +49,7 @@ export function CheckInHistoryScreen(): ReactElement {
   const addAction = {
     icon: Plus,
     label: t('checkIns.history.add'),
-    onPress: () => router.push(`/check-ins/${today}`),
+    onPress: () => router.navigate(`/check-ins/${today}`),
   };
 
   return (

@@ -26,7 +26,7 @@ export function CheckInRow({ checkIn, title }: { checkIn: CheckIn; title: string
       accessibilityLabel={[title, ...scoreTexts, checkIn.note].filter(Boolean).join(', ')}
       leading={<IconTile icon={Smile} />}
       trailing={<ScoreBars checkIn={checkIn} />}
-      onPress={() => router.push(`/check-ins/${checkIn.day}`)}
+      onPress={() => router.navigate(`/check-ins/${checkIn.day}`)}
     />
   );
 }

@@ -26,7 +26,7 @@ export function CheckInTile(): ReactElement {
   return (
     <TouchableCard
       accessibilityLabel={`${title}, ${status}`}
-      onPress={() => router.push(checkIn ? '/check-ins' : `/check-ins/${today}`)}
+      onPress={() => router.navigate(checkIn ? '/check-ins' : `/check-ins/${today}`)}
       style={styles.tile}
     >
       <Row gap="sm">

@@ -19,7 +19,7 @@ export function OlderEntriesRow(): ReactElement {
         subtitle={t('common.olderEntries.hint')}
         titleColor="accent"
         leading={<Icon icon={Lock} color="accent" />}
-        onPress={() => router.push('/paywall?feature=history')}
+        onPress={() => router.navigate('/paywall?feature=history')}
       />
     </View>
   );

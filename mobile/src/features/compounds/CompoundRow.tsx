@@ -27,7 +27,7 @@ export function CompoundRow({ compound }: { compound: CompoundWithSchedules }): 
           <CompoundIcon compound={compound} />
         )
       }
-      onPress={() => router.push({ pathname: '/compounds/[id]', params: { id } })}
+      onPress={() => router.navigate({ pathname: '/compounds/[id]', params: { id } })}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { buildCompound, buildDoseLog, buildSchedule } from '@cadra/dev/testing/builders';
-import { pressControl, renderApp } from '@cadra/dev/testing/renderApp';
-import { screen } from '@testing-library/react-native';
+import { flushUpdates, pressControl, renderApp } from '@cadra/dev/testing/renderApp';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { findCompound, listCompounds } from '@/db/compounds';
 import { findDoseLog } from '@/db/doseLogs';
 import { insertRows } from '@/db/rows';
@@ -38,6 +38,16 @@ describe('the list', () => {
     await openLogbook({ url });
     await pressControl(/^Tirzepatide, 2\.5\smg · Mondays$/);
     expect(await screen.findByText('Recent doses')).toBeOnTheScreen();
+  });
+
+  test('opens a compound once on a double tap', async () => {
+    await openLogbook({ url });
+    const row = await screen.findByRole('button', { name: /^Tirzepatide/ });
+    fireEvent.press(row);
+    fireEvent.press(row);
+    await flushUpdates();
+    await pressControl('Back');
+    expect(screen.getByRole('heading', { name: 'Compounds' })).toBeOnTheScreen();
   });
 
   test('shows archived compounds in their own group', async () => {

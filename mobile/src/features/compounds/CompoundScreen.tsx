@@ -58,7 +58,9 @@ export function CompoundScreen(): ReactElement {
               <IconButton
                 icon={Pencil}
                 accessibilityLabel={t('compounds.editor.editTitle')}
-                onPress={() => router.push({ pathname: '/compounds/[id]/edit', params: { id } })}
+                onPress={() =>
+                  router.navigate({ pathname: '/compounds/[id]/edit', params: { id } })
+                }
               />
             }
             footer={<MainAction compound={compound} />}
@@ -109,7 +111,9 @@ function MainAction({ compound }: { compound: Compound }): ReactElement {
     <Button
       label={t('compounds.detail.logDose')}
       icon={Plus}
-      onPress={() => router.push({ pathname: '/doses/new', params: { compoundId: compound.id } })}
+      onPress={() =>
+        router.navigate({ pathname: '/doses/new', params: { compoundId: compound.id } })
+      }
     />
   );
 }

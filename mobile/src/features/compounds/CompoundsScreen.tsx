@@ -13,7 +13,7 @@ import { CompoundRow } from './CompoundRow';
 import { useCompounds } from './useCompounds';
 
 function openNewCompound(): void {
-  router.push('/compounds/new');
+  router.navigate('/compounds/new');
 }
 
 export function CompoundsScreen(): ReactElement {

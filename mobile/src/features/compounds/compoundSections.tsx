@@ -28,7 +28,7 @@ export function SchedulesSection({
             icon={Plus}
             label={t('compounds.detail.addSchedule')}
             onPress={() =>
-              router.push({ pathname: '/schedules/new', params: { compoundId: compound.id } })
+              router.navigate({ pathname: '/schedules/new', params: { compoundId: compound.id } })
             }
           />
         )}

@@ -50,7 +50,7 @@ export function DoseLogRow({
           <CompoundIcon compound={compound} />
         )
       }
-      onPress={() => router.push({ pathname: '/doses/[id]', params: { id } })}
+      onPress={() => router.navigate({ pathname: '/doses/[id]', params: { id } })}
     />
   );
 }

@@ -39,7 +39,7 @@ export function DoseVialCard({ compound, vialChoices }: DoseVialCardProps): Reac
           subtitle={t('doses.vial.addHint')}
           leading={<IconTile icon={Plus} />}
           onPress={() =>
-            router.push({ pathname: '/vials/new', params: { compoundId: compound.id } })
+            router.navigate({ pathname: '/vials/new', params: { compoundId: compound.id } })
           }
         />
       )}

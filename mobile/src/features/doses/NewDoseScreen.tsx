@@ -40,7 +40,7 @@ export function NewDoseScreen(): ReactElement {
         action={{
           label: t('doses.noCompound.action'),
           icon: Plus,
-          onPress: () => router.push('/compounds/new'),
+          onPress: () => router.navigate('/compounds/new'),
         }}
       />
     </StackScreen>

@@ -24,7 +24,7 @@ export function HealthSettingsRow(): ReactElement | null {
       subtitle={hasPro ? status.text : t('pro.features.health.summary')}
       leading={<IconTile icon={icon} size="small" />}
       badge={hasPro ? undefined : <Pill label={t('common.pro')} />}
-      onPress={() => router.push(href)}
+      onPress={() => router.navigate(href)}
     />
   );
 }

@@ -25,7 +25,7 @@ export function InsightsConsentRow(): ReactElement {
         message: t('insights.setting.withdrawn'),
       });
     } else if (hasPro) setIsSheetVisible(true);
-    else router.push('/paywall?feature=insights');
+    else router.navigate('/paywall?feature=insights');
   }
 
   const subtitle =

@@ -48,7 +48,7 @@ export function ReadinessCard({ series }: { series: InsightsSeries }): ReactElem
             accessibilityLabel={[title, hint, progress].join(t('common.listSeparator'))}
             leading={<IconTile icon={actions[source].icon} />}
             badge={<Pill label={progress} />}
-            onPress={() => router.push(actions[source].href)}
+            onPress={() => router.navigate(actions[source].href)}
           />
         );
       })}

@@ -35,7 +35,7 @@ export function LabTrendScreen(): ReactElement {
   const trend = hasPro ? <LabTrendCard marker={marker} /> : <UpgradePrompt feature="labTrends" />;
 
   function openEditor(): void {
-    router.push({ pathname: '/labs/new', params: { marker } });
+    router.navigate({ pathname: '/labs/new', params: { marker } });
   }
 
   return (
@@ -59,7 +59,7 @@ export function LabTrendScreen(): ReactElement {
                   title={formatDate(item.result.drawnOn, 'withYear')}
                   subtitle={item.result.note}
                   onPress={() =>
-                    router.push({ pathname: '/labs/[id]', params: { id: item.result.id } })
+                    router.navigate({ pathname: '/labs/[id]', params: { id: item.result.id } })
                   }
                 />
               </CardSegment>

@@ -18,7 +18,7 @@ import { getMarkerName } from './getMarkerName';
 import { LabResultRow } from './LabResultRow';
 
 function openEditor(): void {
-  router.push('/labs/new');
+  router.navigate('/labs/new');
 }
 
 export function LabsScreen(): ReactElement {
@@ -74,7 +74,7 @@ function MarkerRow(item: LabListItem): ReactElement {
       {...item}
       title={getMarkerName(t, marker)}
       subtitle={formatDay(drawnOn, today)}
-      onPress={() => router.push({ pathname: '/labs/trend', params: { marker } })}
+      onPress={() => router.navigate({ pathname: '/labs/trend', params: { marker } })}
     />
   );
 }

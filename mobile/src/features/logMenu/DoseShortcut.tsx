@@ -29,7 +29,10 @@ export function DoseShortcut({ dose }: Pick<LatestEntries, 'dose'>): ReactElemen
     : t('logMenu.noDose');
 
   return (
-    <Touchable accessibilityLabel={`${title}, ${status}`} onPress={() => router.push('/doses/new')}>
+    <Touchable
+      accessibilityLabel={`${title}, ${status}`}
+      onPress={() => router.navigate('/doses/new')}
+    >
       <LinearGradient
         colors={[colors.gradientStart, colors.gradientEnd]}
         start={{ x: 0, y: 0 }}

@@ -79,7 +79,7 @@ function ShortcutTile({ icon, title, status, badge, href }: ShortcutTileProps): 
   return (
     <TouchableCard
       accessibilityLabel={[title, status, badge].filter(Boolean).join(', ')}
-      onPress={() => router.push(href)}
+      onPress={() => router.navigate(href)}
       style={styles.tile}
     >
       <Row justify="space-between" align="flex-start">

@@ -46,7 +46,7 @@ export function LogMenuScreen(): ReactElement {
                   key={href}
                   title={t(`logMenu.${titleKey}`)}
                   leading={<IconTile icon={icon} size="small" />}
-                  onPress={() => router.push(href)}
+                  onPress={() => router.navigate(href)}
                 />
               ))}
             </CardList>
@@ -63,7 +63,7 @@ function CompoundShortcuts(): ReactElement {
   return (
     <>
       <SectionHeading title={t('logMenu.compounds')}>
-        <TextButton label={t('common.seeAll')} onPress={() => router.push('/compounds')} />
+        <TextButton label={t('common.seeAll')} onPress={() => router.navigate('/compounds')} />
       </SectionHeading>
       <CardList>
         {compounds?.slice(0, LISTED_COMPOUND_COUNT).map((compound) => (
@@ -73,7 +73,7 @@ function CompoundShortcuts(): ReactElement {
           <ItemRow
             title={t('logMenu.addCompound')}
             leading={<IconTile icon={Plus} />}
-            onPress={() => router.push('/compounds/new')}
+            onPress={() => router.navigate('/compounds/new')}
           />
         )}
       </CardList>

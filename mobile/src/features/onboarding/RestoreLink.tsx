@@ -9,7 +9,7 @@ export function RestoreLink(): ReactElement {
   return (
     <TextButton
       label={t('onboarding.restore')}
-      onPress={() => router.push('/restore')}
+      onPress={() => router.navigate('/restore')}
       style={styles.link}
     />
   );

@@ -37,14 +37,14 @@ function Gallery(): ReactElement {
           label={t('photos.compare.title')}
           icon={Columns2}
           variant="secondary"
-          onPress={() => router.push('/photos/compare')}
+          onPress={() => router.navigate('/photos/compare')}
           style={styles.button}
         />
       )}
       <Button
         label={t('photos.take')}
         icon={Camera}
-        onPress={() => router.push('/photos/new')}
+        onPress={() => router.navigate('/photos/new')}
         style={styles.button}
       />
     </Row>
@@ -81,7 +81,7 @@ function renderCell({ item: photo }: { item: ProgressPhoto }): ReactElement {
     <View style={styles.cell}>
       <PhotoCard
         photo={photo}
-        onPress={() => router.push({ pathname: '/photos/[id]', params: { id: photo.id } })}
+        onPress={() => router.navigate({ pathname: '/photos/[id]', params: { id: photo.id } })}
       />
     </View>
   );

@@ -10,7 +10,11 @@ export function NoPhotosState(texts: { title: string; hint: string }): ReactElem
     <EmptyState
       illustration="photos"
       {...texts}
-      action={{ label: t('photos.take'), icon: Camera, onPress: () => router.push('/photos/new') }}
+      action={{
+        label: t('photos.take'),
+        icon: Camera,
+        onPress: () => router.navigate('/photos/new'),
+      }}
     />
   );
 }

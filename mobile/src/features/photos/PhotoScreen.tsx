@@ -61,7 +61,7 @@ function PhotoEditor({ photo }: { photo: ProgressPhoto }): ReactElement {
         label={t('photos.compare.title')}
         icon={Columns2}
         variant="secondary"
-        onPress={() => router.push({ pathname: '/photos/compare', params: { id: photo.id } })}
+        onPress={() => router.navigate({ pathname: '/photos/compare', params: { id: photo.id } })}
       />
     </EditorScreen>
   );

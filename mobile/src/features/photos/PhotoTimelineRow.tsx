@@ -18,7 +18,7 @@ export function PhotoTimelineRow({ photo }: { photo: ProgressPhoto }): ReactElem
       subtitleLineCount={2}
       detail={formatTime(getRecordedTime(photo.takenAt))}
       leading={<PhotoImage filePath={photo.filePath} isThumbnail style={styles.thumbnail} />}
-      onPress={() => router.push({ pathname: '/photos/[id]', params: { id: photo.id } })}
+      onPress={() => router.navigate({ pathname: '/photos/[id]', params: { id: photo.id } })}
     />
   );
 }

@@ -101,11 +101,11 @@ export function PaywallScreen(): ReactElement {
       <Row gap="xl" justify="center">
         <TextButton
           label={t('pro.paywall.privacy')}
-          onPress={() => router.push('/settings/privacy')}
+          onPress={() => router.navigate('/settings/privacy')}
         />
         <TextButton
           label={t('pro.paywall.disclaimer')}
-          onPress={() => router.push('/settings/disclaimer')}
+          onPress={() => router.navigate('/settings/disclaimer')}
         />
       </Row>
     </PaywallFrame>

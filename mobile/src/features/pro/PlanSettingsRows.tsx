@@ -24,7 +24,7 @@ export function PlanSettingsRows(): ReactElement {
         subtitle={statusText}
         leading={<IconTile icon={Gem} size="small" />}
         badge={hasPro ? undefined : <Pill label={t('pro.status.upgrade')} />}
-        onPress={() => router.push('/paywall')}
+        onPress={() => router.navigate('/paywall')}
       />
       <Divider />
       <ItemRow

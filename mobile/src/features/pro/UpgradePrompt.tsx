@@ -51,7 +51,7 @@ export function UpgradePrompt({ feature }: { feature: PromptedFeature }): ReactE
       <View style={styles.action}>
         <Button
           label={t('pro.upgrade')}
-          onPress={() => router.push({ pathname: '/paywall', params: { feature } })}
+          onPress={() => router.navigate({ pathname: '/paywall', params: { feature } })}
         />
       </View>
     </Card>

@@ -17,6 +17,7 @@ export function useReminderTaps(): void {
     const { dueDoses } = readTodayOverview(database, new Date());
     const dose = dueDoses.find((dueDose) => getReminderIdentifier([dueDose]) === identifier);
     if (dose) {
+      // `navigate` would replace a Log Dose form that is open for another dose.
       router.push(getLogDoseHref(dose));
       return;
     }

@@ -56,7 +56,9 @@ export function ScheduleCard({ details }: { details: ScheduleDetails }): ReactEl
               <IconTile icon={STOPPED_ICONS[shownStatus]} color="secondaryText" />
             )
           }
-          onPress={() => router.push({ pathname: '/schedules/[id]', params: { id: schedule.id } })}
+          onPress={() =>
+            router.navigate({ pathname: '/schedules/[id]', params: { id: schedule.id } })
+          }
         />
       </View>
       {titrationSteps.length > 0 && status !== 'ended' && (

@@ -39,7 +39,7 @@ export function SettingsScreen(): ReactElement {
           title={t('backup.restore.title')}
           subtitle={t('backup.restore.rowHint')}
           leading={<IconTile icon={ArchiveRestore} size="small" />}
-          onPress={() => router.push('/restore')}
+          onPress={() => router.navigate('/restore')}
         />
         <CsvExportRow />
       </CardList>
@@ -49,7 +49,7 @@ export function SettingsScreen(): ReactElement {
         <ItemRow
           title={t('settings.privacy.rowTitle')}
           leading={<IconTile icon={EyeOff} size="small" />}
-          onPress={() => router.push('/settings/privacy')}
+          onPress={() => router.navigate('/settings/privacy')}
         />
       </SettingsGroup>
       <SettingsGroup title={t('settings.groups.logging')}>
@@ -74,7 +74,7 @@ export function SettingsScreen(): ReactElement {
           title={t('settings.disclaimer.title')}
           subtitle={t('onboarding.disclaimer.title')}
           leading={<IconTile icon={Info} size="small" />}
-          onPress={() => router.push('/settings/disclaimer')}
+          onPress={() => router.navigate('/settings/disclaimer')}
         />
       </SettingsGroup>
       <CardList>

@@ -51,7 +51,7 @@ function WeightTimelineRow({ entry, previousEntry }: WeightListItem): ReactEleme
       subtitle={subtitle}
       detail={formatTime(getRecordedTime(entry.measuredAt))}
       leading={<IconTile icon={Scale} />}
-      onPress={() => router.push({ pathname: '/weight/[id]', params: { id: entry.id } })}
+      onPress={() => router.navigate({ pathname: '/weight/[id]', params: { id: entry.id } })}
     />
   );
 }
@@ -65,7 +65,7 @@ function LabTimelineRow({ labResult }: { labResult: LabResult }): ReactElement {
       subtitleLineCount={2}
       leading={<IconTile icon={TestTube} />}
       trailing={null}
-      onPress={() => router.push({ pathname: '/labs/[id]', params: { id: labResult.id } })}
+      onPress={() => router.navigate({ pathname: '/labs/[id]', params: { id: labResult.id } })}
     />
   );
 }

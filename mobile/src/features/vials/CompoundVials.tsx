@@ -34,7 +34,7 @@ export function CompoundVials({ compound }: { compound: Compound }): ReactElemen
           <TextButton
             icon={Plus}
             label={t('vials.list.add')}
-            onPress={() => router.push({ pathname: '/vials/new', params: { compoundId } })}
+            onPress={() => router.navigate({ pathname: '/vials/new', params: { compoundId } })}
           />
         )}
       </SectionHeading>

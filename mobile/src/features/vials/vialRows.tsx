@@ -22,7 +22,7 @@ interface OpenVialRowProps {
 }
 
 function openVialEditor({ id }: Vial): void {
-  router.push({ pathname: '/vials/[id]', params: { id } });
+  router.navigate({ pathname: '/vials/[id]', params: { id } });
 }
 
 export function OpenVialRow({ usage, category, schedules }: OpenVialRowProps): ReactElement {

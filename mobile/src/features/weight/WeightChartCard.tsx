@@ -27,7 +27,7 @@ export function WeightChartCard({ earliestDate }: { earliestDate: LocalDate }): 
 
   function selectPeriod(nextPeriod: WeightPeriod): void {
     setSelectedPeriod(nextPeriod);
-    if (!hasPro && nextPeriod !== 'month') router.push('/paywall?feature=history');
+    if (!hasPro && nextPeriod !== 'month') router.navigate('/paywall?feature=history');
   }
 
   return (

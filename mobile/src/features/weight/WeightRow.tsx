@@ -38,7 +38,7 @@ export function WeightRow({ entry, previousEntry }: WeightListItem): ReactElemen
             })
           : t('weight.row.label', description)
       }
-      onPress={() => router.push({ pathname: '/weight/[id]', params: { id: entry.id } })}
+      onPress={() => router.navigate({ pathname: '/weight/[id]', params: { id: entry.id } })}
     />
   );
 }

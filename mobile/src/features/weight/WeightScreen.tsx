@@ -17,7 +17,7 @@ import { WeightChartCard } from './WeightChartCard';
 import { WeightRow } from './WeightRow';
 
 function openEditor(): void {
-  router.push('/weight/new');
+  router.navigate('/weight/new');
 }
 
 export function WeightScreen(): ReactElement {

@@ -48,7 +48,7 @@ export function WeightTile(): ReactElement {
     <View style={styles.tile}>
       <TouchableCard
         accessibilityLabel={t('weight.tile.label', { status, detail })}
-        onPress={() => router.push(data?.latestEntry === null ? '/weight/new' : '/weight')}
+        onPress={() => router.navigate(data?.latestEntry === null ? '/weight/new' : '/weight')}
         style={styles.card}
       >
         <Row gap="sm" style={styles.heading}>
@@ -70,7 +70,7 @@ export function WeightTile(): ReactElement {
         <IconButton
           icon={Plus}
           accessibilityLabel={t('weight.add')}
-          onPress={() => router.push('/weight/new')}
+          onPress={() => router.navigate('/weight/new')}
         />
       </View>
     </View>
