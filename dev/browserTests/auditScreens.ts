@@ -10,7 +10,15 @@ export type ScreenCheck = (page: Page, state: ScreenState) => Promise<string[]>;
 
 export const checkLayout: ScreenCheck = (page) => page.evaluate(findLayoutProblems);
 
-export const checkAxeRules: ScreenCheck = async (page) => {
+/**
+ * react-native-element-dropdown passes no props to its modal, so the browser's dialog element has
+ * no name. The list inside it has one, and phones have no dialog element.
+ */
+function isUnnamedDropdownDialog(ruleId: string, state: ScreenState): boolean {
+  return ruleId === 'aria-dialog-name' && state.name.endsWith('-list');
+}
+
+export const checkAxeRules: ScreenCheck = async (page, state) => {
   // The legacy mode saves a second page per run, and differs only for cross-origin frames.
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
@@ -18,6 +26,7 @@ export const checkAxeRules: ScreenCheck = async (page) => {
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .filter(({ id }) => !isUnnamedDropdownDialog(id, state))
     .flatMap(({ id, nodes }) =>
       nodes.map(({ html }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '')}`),
     );

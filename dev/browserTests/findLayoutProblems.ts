@@ -33,16 +33,20 @@ export function findLayoutProblems(): string[] {
     if (MISSING_TEXT_PATTERN.test(text)) problems.push(`missing text: "${text}"`);
 
     const style = getComputedStyle(block);
+    const { left, right, bottom } = block.getBoundingClientRect();
+    // The rectangles include what an ellipsis hides.
     const isTruncated =
       style.textOverflow === 'ellipsis' &&
-      (block.scrollWidth > block.clientWidth ||
-        block.scrollHeight > block.clientHeight + parseFloat(style.fontSize) / 2);
+      getTextRects(node).some(
+        (rect) =>
+          rect.top >= bottom - rect.height / 2 ||
+          (style.whiteSpace === 'nowrap' && rect.right > right + 0.1),
+      );
     if (isTruncated) {
       problems.push(`truncated text: "${text}"`);
       return;
     }
 
-    const { left, right } = block.getBoundingClientRect();
     const parentRect = block.parentElement!.getBoundingClientRect();
     const isOutsideWindow = left < -TOLERANCE || right > innerWidth + TOLERANCE;
     const isOutsideParent = style.position !== 'absolute' && right > parentRect.right + TOLERANCE;

@@ -8,11 +8,14 @@ import { auditStates, checkAxeRules, checkLayout, groupByLaunch } from './auditS
 
 const SMALL_PHONE = { width: 360, height: 640 };
 
-/** One state per route, from the filled Pro logbook wherever the route has such a state. */
-const ROUTE_STATES = ROUTES.map((route) => {
-  const states = SCREEN_STATES.filter((state) => findRoute(state.path) === route);
-  return states.find((state) => state.scenario === 'trt') ?? states[0];
-});
+/** One state per route, from the filled Pro logbook where there is one, and what sells Pro. */
+const ROUTE_STATES = [
+  ...ROUTES.map((route) => {
+    const states = SCREEN_STATES.filter((state) => findRoute(state.path) === route);
+    return states.find((state) => state.scenario === 'trt') ?? states[0];
+  }),
+  ...SCREEN_STATES.filter((state) => ['paywall', 'insights-free'].includes(state.name)),
+];
 
 function testStates(allStates, checks, { language = 'en', textScale = 1 } = {}) {
   test.use({ locale: BROWSER_LOCALES[language] });

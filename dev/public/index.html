@@ -24,6 +24,17 @@
         margin: 0 auto;
         overflow: hidden;
       }
+      /* A phone's fallback font keeps the weight of the Manrope face; a browser's does not. */
+      @font-face {
+        font-family: Manrope-Bold;
+        src: local('Noto Sans CJK JP Bold'), local('Hiragino Sans W6'), local('Yu Gothic Bold');
+        unicode-range: U+3000-9FFF, U+AC00-D7AF, U+FF00-FFEF;
+      }
+      @font-face {
+        font-family: Manrope-SemiBold;
+        src: local('Noto Sans CJK JP Bold'), local('Hiragino Sans W6'), local('Yu Gothic Bold');
+        unicode-range: U+3000-9FFF, U+AC00-D7AF, U+FF00-FFEF;
+      }
       /* A multiline input grows with its text, as on a phone. */
       textarea {
         field-sizing: content;

@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { PickerField, type FieldProps } from './Field';
+import { StyleSheet, View } from 'react-native';
+import { FieldBox, PickerField, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import type { ChoiceProps } from './Option';
 import { OptionMenu } from './OptionMenu';
@@ -23,9 +23,27 @@ export function DropdownField<Value extends string>({
   onChange,
   placeholder = '',
   searchPlaceholder,
+  disabled,
   ...field
 }: DropdownFieldProps<Value>): ReactElement {
   const selectedLabel = options.find((option) => option.value === value)?.label;
+  // A locked value has to stay readable, so it is not dimmed as a disabled control is.
+  if (disabled) {
+    return (
+      <View
+        accessible
+        role="button"
+        accessibilityLabel={`${field.label}, ${selectedLabel}`}
+        aria-disabled
+      >
+        <FieldBox {...field}>
+          <Text variant="bodyStrong" color="secondaryText">
+            {selectedLabel}
+          </Text>
+        </FieldBox>
+      </View>
+    );
+  }
   return (
     <OptionMenu
       accessibilityLabel={field.label}
@@ -39,7 +57,7 @@ export function DropdownField<Value extends string>({
           valueText={selectedLabel ?? placeholder}
           isPlaceholder={selectedLabel === undefined}
           isExpanded={isOpen}
-          suffix={!field.disabled && <Chevron />}
+          suffix={<Chevron />}
           onPress={openMenu}
         />
       )}

@@ -127,7 +127,7 @@ function FieldSurface({ label, error, suffix, isFocused, children }: FieldBoxPro
 const layoutStyles = StyleSheet.create({
   field: { gap: spacing.xs },
   valueLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  value: { flex: 1 },
+  value: { flexGrow: 1 },
   suffix: { flexShrink: 0 },
   message: { paddingHorizontal: spacing.xs },
 });

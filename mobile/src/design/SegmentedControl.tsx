@@ -38,8 +38,6 @@ export function SegmentedControl<Value extends string>({
   );
 }
 
-const MIN_SEGMENT_WIDTH = 60;
-
 const useStyles = createThemedStyles(({ colors, isDark }) => ({
   // Segments that do not fit move to a second line, so that no word is broken.
   track: {
@@ -51,7 +49,7 @@ const useStyles = createThemedStyles(({ colors, isDark }) => ({
   target: {
     flexGrow: 1,
     maxWidth: '100%',
-    minWidth: MIN_SEGMENT_WIDTH,
+    minWidth: MIN_TARGET_SIZE,
     minHeight: MIN_TARGET_SIZE,
     padding: 3,
   },

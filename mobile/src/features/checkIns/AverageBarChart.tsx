@@ -23,6 +23,8 @@ export function AverageBarChart({ bars, color = 'accent' }: AverageBarChartProps
   const { t, formatFixed } = useI18n();
   const { colors } = useTheme();
   const styles = useStyles();
+  // Narrow columns break every date, so that the labels do not touch and are of one height.
+  const hasNarrowColumns = bars.length > 5;
 
   return (
     <View style={styles.chart}>
@@ -46,7 +48,7 @@ export function AverageBarChart({ bars, color = 'accent' }: AverageBarChartProps
               <View style={[styles.bar, { height, backgroundColor: colors[color] }]} />
             </View>
             <Text variant="micro" color="secondaryText" align="center" maxFontSizeMultiplier={1.2}>
-              {axisLabel}
+              {hasNarrowColumns ? axisLabel.replace(/ |(月)/, '$1\n') : axisLabel}
             </Text>
           </View>
         );

@@ -29,7 +29,7 @@ export function StackScreen({ title, headerAction, ...frame }: StackScreenProps)
         variant="cardTitle"
         role="heading"
         align="center"
-        numberOfLines={2}
+        numberOfLines={3}
         maxFontSizeMultiplier={1.4}
         style={styles.title}
       >

@@ -28,21 +28,20 @@ export function CompoundCard({ compound }: { compound: CompoundWithSchedules }):
   function renderDay(dayOffset: number): ReactElement {
     const date = addDays(today, dayOffset);
     const hasDose = doseDates.includes(date);
-    const textProps = {
-      color: hasDose ? 'onAccent' : 'secondaryText',
-      maxFontSizeMultiplier: 1.4,
-    } as const;
     return (
-      <View
-        key={date}
-        style={[styles.day, hasDose && { backgroundColor: colors[compound.category] }]}
-      >
-        <Text variant="micro" {...textProps}>
+      <View key={date} style={styles.day}>
+        <Text variant="micro" color="secondaryText" maxFontSizeMultiplier={1.4}>
           {formatWeekday(getWeekday(date), 'narrow')}
         </Text>
-        <Text variant="label" {...textProps}>
-          {Number(date.slice(8))}
-        </Text>
+        <View style={[styles.date, hasDose && { backgroundColor: colors[compound.category] }]}>
+          <Text
+            variant="captionStrong"
+            color={hasDose ? 'onAccent' : 'secondaryText'}
+            maxFontSizeMultiplier={1.4}
+          >
+            {Number(date.slice(8))}
+          </Text>
+        </View>
       </View>
     );
   }
@@ -62,12 +61,13 @@ export function CompoundCard({ compound }: { compound: CompoundWithSchedules }):
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { gap: 0, paddingVertical: spacing.xs },
-  week: { paddingBottom: spacing.md },
-  day: {
-    flex: 1,
+  week: { paddingVertical: 10, borderTopWidth: 1, borderColor: colors.divider },
+  day: { flex: 1, alignItems: 'center', gap: 2 },
+  date: {
+    width: 32,
+    height: 32,
     alignItems: 'center',
-    paddingVertical: 6,
-    borderRadius: radius.tile,
-    backgroundColor: colors.field,
+    justifyContent: 'center',
+    borderRadius: radius.full,
   },
 }));

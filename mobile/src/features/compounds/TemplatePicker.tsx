@@ -1,7 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import {
   COMPOUND_TEMPLATES,
   getDefaultRotationZones,
@@ -83,21 +82,14 @@ interface TemplateTileProps {
   onPress: () => void;
 }
 
-const TILE_WIDTH = 140;
-
 function TemplateTile({ label, icon, isSelected, onPress }: TemplateTileProps): ReactElement {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
   return (
     <Touchable
       accessibilityLabel={label}
       accessibilityState={{ selected: isSelected }}
       onPress={onPress}
-      style={[
-        styles.tile,
-        isSelected && styles.selectedTile,
-        { flexBasis: TILE_WIDTH * fontScale },
-      ]}
+      style={[styles.tile, isSelected && styles.selectedTile]}
     >
       {isSelected ? <IconTile icon={Check} size="small" /> : icon}
       <Text variant="label" color={isSelected ? 'accent' : 'text'}>
@@ -108,9 +100,11 @@ function TemplateTile({ label, icon, isSelected, onPress }: TemplateTileProps): 
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  // Two to a line, unless a name needs more than half of it.
   tile: {
     flexGrow: 1,
-    flexShrink: 1,
+    minWidth: '48%',
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -6,6 +6,7 @@ import { BodyMap } from '@/design/bodyMap/BodyMap';
 import { Column, Row } from '@/design/Layout';
 import { SegmentedControl } from '@/design/SegmentedControl';
 import { Text } from '@/design/Text';
+import { useIsLargeText } from '@/design/useIsLargeText';
 import { useI18n } from '@/i18n/useI18n';
 
 interface ZoneMapProps extends Omit<ComponentProps<typeof BodyMap>, 'view' | 'sideLabels'> {
@@ -26,12 +27,12 @@ export function ZoneMap({
 }: ZoneMapProps): ReactElement {
   const { t } = useI18n();
   const [view, setView] = useBodyView(focusedZone);
+  const isLargeText = useIsLargeText();
   return (
     <Column gap="xs">
-      <Row gap="sm" wrap>
-        <Column gap="none" style={styles.titles}>
-          {/* One line, so that the map does not move under the finger when the title changes. */}
-          <Text variant="cardTitle" role="heading" numberOfLines={1} adjustsFontSizeToFit>
+      <Row gap="sm" wrap style={!isLargeText && styles.heading}>
+        <Column gap="none" style={[styles.titles, isLargeText && styles.fullWidth]}>
+          <Text variant="cardTitle" role="heading" style={styles.title}>
             {title}
           </Text>
           <Text variant="caption" color="secondaryText">
@@ -68,6 +69,10 @@ function useBodyView(focusedZone: SiteZone | null): [BodyView, (view: BodyView) 
 }
 
 const styles = StyleSheet.create({
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  // Has room for a two-line title, so that the map does not move under the finger when it changes.
+  heading: { minHeight: 62, marginTop: -6, marginBottom: -10, alignContent: 'center' },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  fullWidth: { flexBasis: '100%' },
+  title: { lineHeight: 22 },
   viewSwitch: { minWidth: 132 },
 });

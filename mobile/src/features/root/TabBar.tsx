@@ -46,9 +46,18 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             ) : (
               <Icon icon={icon} color={color} size={ICON_SIZE} />
             )}
-            <Text variant="micro" color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
-              {label}
-            </Text>
+            <View style={styles.label}>
+              <Text
+                variant="micro"
+                color={color}
+                align="center"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.15}
+              >
+                {label}
+              </Text>
+            </View>
           </Touchable>
         );
       })}
@@ -62,12 +71,15 @@ const RAISED_BUTTON_SIZE = 54;
 const useStyles = createThemedStyles(({ colors, isDark }) => ({
   bar: {
     flexDirection: 'row',
+    paddingHorizontal: 6,
     borderTopWidth: isDark ? 1 : 0,
     borderColor: colors.divider,
     backgroundColor: colors.surface,
     boxShadow: isDark ? undefined : '0 -4px 16px rgba(30, 58, 138, 0.06)',
   },
   tab: { flex: 1, alignItems: 'center', gap: 3, paddingTop: 10, paddingBottom: spacing.xs },
+  // A long label reaches into the free space of its neighbors.
+  label: { alignSelf: 'stretch', marginHorizontal: -6 },
   raisedButton: {
     width: RAISED_BUTTON_SIZE,
     height: RAISED_BUTTON_SIZE,

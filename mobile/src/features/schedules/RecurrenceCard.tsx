@@ -1,10 +1,10 @@
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SCHEDULE_TYPES, type DoseUnit, type ScheduleType } from '@/core/model';
 import { Card } from '@/design/Card';
-import { FieldRow } from '@/design/Field';
 import { Icon } from '@/design/Icon';
+import { Row } from '@/design/Layout';
 import { SegmentedControl } from '@/design/SegmentedControl';
 import { SwitchRow } from '@/design/SwitchRow';
 import { spacing } from '@/design/tokens';
@@ -17,18 +17,18 @@ import { WeekdayPicker } from './WeekdayPicker';
 interface RecurrenceCardProps {
   unit: DoseUnit;
   hasSteps: boolean;
-  /** A date with its year needs a row of its own. Changing this closes the field's open picker. */
-  showsStartYear: boolean;
   onRemindersEnabled: () => void;
 }
+
+const MIN_FIELD_WIDTH = 102;
 
 export function RecurrenceCard({
   unit,
   hasSteps,
-  showsStartYear,
   onRemindersEnabled,
 }: RecurrenceCardProps): ReactElement {
   const { t } = useI18n();
+  const fieldWidth = MIN_FIELD_WIDTH * useWindowDimensions().fontScale;
   const type = useField<ScheduleType>('type');
   const remindersOn = useField<boolean>('remindersOn');
 
@@ -36,21 +36,6 @@ export function RecurrenceCard({
     remindersOn.onChange(isOn);
     if (isOn) onRemindersEnabled();
   }
-
-  const amountField = (
-    <FormDecimalField
-      key="amount"
-      name="amount"
-      label={t(hasSteps ? 'schedules.fields.startingAmount' : 'schedules.fields.amount')}
-      suffix={t(`common.units.${unit}`)}
-    />
-  );
-  const timeField = (
-    <FormTimeField key="time" name="timeOfDay" label={t('schedules.fields.time')} />
-  );
-  const startField = (
-    <FormDateField key="start" name="startDate" label={t('schedules.fields.startDate')} />
-  );
 
   return (
     <Card>
@@ -69,10 +54,22 @@ export function RecurrenceCard({
           selectTextOnFocus
         />
       )}
-      <FieldRow>
-        {showsStartYear ? [amountField, timeField] : [amountField, timeField, startField]}
-      </FieldRow>
-      {showsStartYear && startField}
+      {/* A start date that needs more than its third moves to a line of its own. */}
+      <Row gap="sm" align="flex-start" wrap>
+        <View style={[styles.field, { flexBasis: fieldWidth }]}>
+          <FormDecimalField
+            name="amount"
+            label={t(hasSteps ? 'schedules.fields.startingAmount' : 'schedules.fields.amount')}
+            suffix={t(`common.units.${unit}`)}
+          />
+        </View>
+        <View style={[styles.field, { minWidth: fieldWidth }]}>
+          <FormTimeField name="timeOfDay" label={t('schedules.fields.time')} />
+        </View>
+        <View style={[styles.field, { minWidth: fieldWidth }]}>
+          <FormDateField name="startDate" label={t('schedules.fields.startDate')} />
+        </View>
+      </Row>
       <View style={styles.switch}>
         <SwitchRow
           title={t('schedules.fields.reminders')}
@@ -86,5 +83,6 @@ export function RecurrenceCard({
 }
 
 const styles = StyleSheet.create({
+  field: { flexGrow: 1, maxWidth: '100%' },
   switch: { marginVertical: -spacing.md },
 });

@@ -111,9 +111,6 @@ export function ScheduleEditor({ compound, details }: ScheduleEditorProps): Reac
       <RecurrenceCard
         unit={compound.unit}
         hasSteps={input.steps.length > 0}
-        showsStartYear={
-          details !== null && details.schedule.startDate.slice(0, 4) !== today.slice(0, 4)
-        }
         onRemindersEnabled={requestReminderPermission}
       />
       <TitrationCard

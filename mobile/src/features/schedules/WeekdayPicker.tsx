@@ -64,7 +64,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: { marginHorizontal: -6 },
   target: { flex: 1, minHeight: MIN_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
   day: {
-    width: '90%',
+    width: '86%',
     maxWidth: 48,
     aspectRatio: 1,
     alignItems: 'center',

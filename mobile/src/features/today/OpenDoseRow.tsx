@@ -55,7 +55,7 @@ export function OpenDoseRow({ dose, actions, isInDayList }: OpenDoseRowProps): R
       <Touchable
         accessibilityLabel={texts.skipLabel}
         onPress={() => actions.skipDose(dose)}
-        style={styles.target}
+        style={[styles.target, styles.skipTarget]}
       >
         <Text variant="captionStrong" color="secondaryText" maxFontSizeMultiplier={1.3}>
           {t('today.dose.skip')}
@@ -92,6 +92,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  skipTarget: { paddingLeft: spacing.sm, paddingRight: spacing.xs },
   logTarget: { marginRight: -spacing.xs },
   logCircle: {
     padding: spacing.sm,

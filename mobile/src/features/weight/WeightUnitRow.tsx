@@ -16,7 +16,7 @@ export function WeightUnitRow(): ReactElement {
     <ItemRow
       title={t('weight.unit')}
       leading={<IconTile icon={Scale} size="small" />}
-      trailing={
+      badge={
         <View style={styles.control}>
           <WeightUnitControl
             value={unit}
@@ -30,5 +30,5 @@ export function WeightUnitRow(): ReactElement {
 
 const styles = StyleSheet.create({
   // The negative margin keeps the row as high as its neighbors.
-  control: { minWidth: 112, marginVertical: -6 },
+  control: { minWidth: 104, marginVertical: -6 },
 });
