@@ -63,7 +63,8 @@ export function findLayoutProblems(): string[] {
   function checkControl(control: HTMLElement): void {
     const name = control.ariaLabel ?? control.innerText;
     if (MISSING_TEXT_PATTERN.test(name)) problems.push(`missing text in label: "${name}"`);
-    if (control.parentElement!.closest(CONTROL_SELECTOR))
+    const isExposed = !control.closest('[aria-hidden=true]');
+    if (isExposed && control.parentElement!.closest(CONTROL_SELECTOR))
       problems.push(`nested control: "${name}"`);
 
     // The offset size ignores the transform of the press animation.

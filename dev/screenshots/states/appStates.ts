@@ -1,4 +1,5 @@
 import path from 'node:path';
+import type { BrowserServices } from '../../browser/createBrowserServices';
 import type { ScreenState, StepContext } from '../ScreenState';
 import { breakTable, EMPTY, FREE, FRESH_INSTALL, PRO } from './logbooks';
 
@@ -42,7 +43,7 @@ export const APP_STATES: ScreenState[] = [
     name: 'today-reminders-denied',
     path: '/',
     ...FREE,
-    configure: ({ notifications }) => {
+    configure: ({ notifications }: BrowserServices): void => {
       notifications.permission = 'denied';
     },
   },
@@ -117,7 +118,7 @@ export const APP_STATES: ScreenState[] = [
     path: '/',
     ...FREE,
     sql: LOCK_SQL,
-    configure: ({ authenticator }) => {
+    configure: ({ authenticator }: BrowserServices): void => {
       authenticator.promptResult = 'cancelled';
     },
   },
@@ -126,7 +127,7 @@ export const APP_STATES: ScreenState[] = [
     path: '/',
     ...FREE,
     sql: LOCK_SQL,
-    configure: ({ authenticator }) => {
+    configure: ({ authenticator }: BrowserServices): void => {
       authenticator.promptResult = 'failed';
     },
   },
@@ -135,7 +136,7 @@ export const APP_STATES: ScreenState[] = [
     path: '/',
     ...FREE,
     sql: LOCK_SQL,
-    configure: ({ authenticator }) => {
+    configure: ({ authenticator }: BrowserServices): void => {
       authenticator.hasPasscode = false;
     },
   },

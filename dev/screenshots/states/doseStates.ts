@@ -1,4 +1,4 @@
-import type { ScreenState } from '../ScreenState';
+import type { ScreenState, StepContext } from '../ScreenState';
 import { breakTable, EMPTY, FREE, PRO } from './logbooks';
 
 const LONG_NAME = 'Testosterone cypionate with enanthate, compounded blend';
@@ -55,7 +55,7 @@ export const DOSE_STATES: ScreenState[] = [
     name: 'schedule-invalid',
     path: '/schedules/new?compoundId=tirzepatide',
     ...FREE,
-    async runSteps({ press, t }) {
+    runSteps: async ({ press, t }: StepContext): Promise<void> => {
       await press(t('schedules.types.everyN'), 'radio');
       await press(t('schedules.save'));
     },
@@ -79,7 +79,7 @@ export const DOSE_STATES: ScreenState[] = [
     name: 'vial-invalid',
     path: '/vials/new?compoundId=tirzepatide',
     ...FREE,
-    async runSteps({ fill, press, t }) {
+    runSteps: async ({ fill, press, t }: StepContext): Promise<void> => {
       await fill(t('vials.fields.content'), '0');
       await press(t('vials.save'));
     },
@@ -97,7 +97,7 @@ export const DOSE_STATES: ScreenState[] = [
     name: 'dose-invalid',
     path: '/doses/new',
     ...FREE,
-    async runSteps({ fill, press, t }) {
+    runSteps: async ({ fill, press, t }: StepContext): Promise<void> => {
       await fill(t('doses.amount'), '0');
       await press(t('doses.save'));
     },
@@ -118,7 +118,7 @@ export const DOSE_STATES: ScreenState[] = [
     name: 'dose-discard-sheet',
     path: '/doses/new',
     ...FREE,
-    async runSteps({ fill, press, t }) {
+    runSteps: async ({ fill, press, t }: StepContext): Promise<void> => {
       await fill(t('doses.amount'), '75');
       await press(t('common.back'));
     },

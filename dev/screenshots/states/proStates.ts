@@ -1,3 +1,4 @@
+import type { BrowserServices } from '../../browser/createBrowserServices';
 import type { ScreenState, StepContext } from '../ScreenState';
 import { EMPTY_PRO, FREE, PRO } from './logbooks';
 
@@ -10,7 +11,8 @@ async function waitForCamera({ page }: StepContext): Promise<void> {
   await page.waitForFunction(() => document.querySelector('video')?.readyState === 4);
 }
 
-const turnOnHealthSync = ({ press, t }: StepContext) => press(t('health.switch'), 'switch');
+const turnOnHealthSync = ({ press, t }: StepContext): Promise<void> =>
+  press(t('health.switch'), 'switch');
 
 /** The paywall, Insights, photos and Apple Health. */
 export const PRO_STATES: ScreenState[] = [
@@ -22,7 +24,7 @@ export const PRO_STATES: ScreenState[] = [
     path: '/paywall',
     ...FREE,
     isFailure: true,
-    configure: ({ billing }) => {
+    configure: ({ billing }: BrowserServices): void => {
       billing.isStoreReachable = false;
     },
   },
@@ -40,7 +42,7 @@ export const PRO_STATES: ScreenState[] = [
     name: 'insights-generating',
     path: '/insights',
     ...PRO,
-    configure: ({ insights }) => {
+    configure: ({ insights }: BrowserServices): void => {
       insights.delayMs = 600_000;
     },
     runSteps: generateInsight,
@@ -50,7 +52,7 @@ export const PRO_STATES: ScreenState[] = [
     name: 'insights-failed',
     path: '/insights',
     ...PRO,
-    configure: ({ insights }) => {
+    configure: ({ insights }: BrowserServices): void => {
       insights.failure = 'timeout';
     },
     runSteps: generateInsight,
@@ -79,7 +81,7 @@ export const PRO_STATES: ScreenState[] = [
     name: 'photo-review',
     path: '/photos/new',
     ...PRO,
-    async runSteps(context) {
+    runSteps: async (context: StepContext): Promise<void> => {
       const { page, press, t } = context;
       await waitForCamera(context);
       await press(t('photos.take'));
@@ -94,7 +96,7 @@ export const PRO_STATES: ScreenState[] = [
     name: 'health-denied',
     path: '/settings/health',
     ...PRO,
-    configure: ({ health }) => {
+    configure: ({ health }: BrowserServices): void => {
       health.promptResult = 'denied';
     },
     runSteps: turnOnHealthSync,

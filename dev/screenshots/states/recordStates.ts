@@ -1,4 +1,4 @@
-import type { ScreenState } from '../ScreenState';
+import type { ScreenState, StepContext } from '../ScreenState';
 import { breakTable, EMPTY, FREE, PRO } from './logbooks';
 
 /** Check-ins, weight and labs. */
@@ -51,7 +51,7 @@ export const RECORD_STATES: ScreenState[] = [
     name: 'lab-saved-toast',
     path: '/labs/new?marker=hba1c',
     ...EMPTY,
-    async runSteps({ fill, press, t }) {
+    runSteps: async ({ fill, press, t }: StepContext): Promise<void> => {
       await fill(t('labs.editor.value'), '5');
       await press(t('labs.editor.saveAndAdd'));
     },

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { use, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { use, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Dropdown as ElementDropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { Icon } from './Icon';
@@ -41,10 +41,15 @@ export function OptionMenu<Value extends string>({
   const searchTerm = searchText.trim().toLowerCase();
   const matchingOptions = options.filter(({ label }) => label.toLowerCase().includes(searchTerm));
 
+  useEffect(() => {
+    if (isOpen) dropdownRef.current?.open();
+    else dropdownRef.current?.close();
+  }, [isOpen]);
+
   function openMenu(): void {
     Keyboard.dismiss();
     setSearchText('');
-    dropdownRef.current?.open();
+    setIsOpen(true);
   }
 
   function renderOption(option: Option<Value>): ReactElement {
@@ -55,7 +60,7 @@ export function OptionMenu<Value extends string>({
         accessibilityLabel={option.label}
         aria-checked={isSelected}
         onPress={() => {
-          dropdownRef.current?.close();
+          setIsOpen(false);
           onChange(option.value);
         }}
         style={[styles.option, isSelected && styles.selectedOption]}
@@ -94,7 +99,6 @@ export function OptionMenu<Value extends string>({
           itemAccessibilityLabelField="none"
           placeholder=""
           onChange={(option: Option<Value>) => onChange(option.value)}
-          onFocus={() => setIsOpen(true)}
           onBlur={() => setIsOpen(false)}
           search={searchPlaceholder !== undefined}
           autoScroll={false}
@@ -105,7 +109,7 @@ export function OptionMenu<Value extends string>({
           flatListProps={{
             role: 'radiogroup',
             accessibilityLabel,
-            onAccessibilityEscape: () => dropdownRef.current?.close(),
+            onAccessibilityEscape: () => setIsOpen(false),
           }}
           style={styles.anchor}
           containerStyle={styles.list}

@@ -16,11 +16,17 @@ const DISPLAY_FONT_SIZE = typography.headline.fontSize;
 /** Lowers the limit for an area that does not scroll, so that it leaves room for the content. */
 export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 
+/** Keeps a line from breaking between a number and the short word after it: "5 mg", "8:00 AM". */
+function attachUnits(text: string): string {
+  return text.replace(/(\d) (?=\S{1,4}(\s|$))/g, '$1\u00A0');
+}
+
 export function Text({
   variant = 'body',
   color = 'text',
   align,
   style,
+  children,
   ...props
 }: TextProps): ReactElement {
   const { colors } = useTheme();
@@ -35,6 +41,8 @@ export function Text({
         style,
       ]}
       {...props}
-    />
+    >
+      {typeof children === 'string' ? attachUnits(children) : children}
+    </NativeText>
   );
 }

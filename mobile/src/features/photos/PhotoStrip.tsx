@@ -69,7 +69,7 @@ export function PhotoStrip({ selectedId, onSelect }: PhotoStripProps): ReactElem
 const useStyles = createThemedStyles(({ colors }) => ({
   strip: { marginHorizontal: -spacing.lg },
   content: { paddingHorizontal: spacing.md },
-  item: { width: 80, gap: 2, paddingHorizontal: 2 },
+  item: { width: 88, gap: 2, paddingHorizontal: 2 },
   outline: { padding: 2, borderRadius: 18, borderWidth: 2, borderColor: colors.surface },
   selectedOutline: { borderColor: colors.accent },
 }));

@@ -80,7 +80,7 @@ test('the chart marks each dose of the GLP-1', async () => {
 test('the chart labels each titration step', async () => {
   await renderApp({ url: '/weight', prepare: storeTitration });
   const labels = await screen.findAllByText(/^[\d.]+ mg$/);
-  expect(labels.map(({ props }) => props.children)).toEqual(['2.5 mg', '5 mg']);
+  expect(labels.map(({ props }) => props.children)).toEqual(['2.5\u00A0mg', '5\u00A0mg']);
 });
 
 test('another compound can be chosen for the chart', async () => {
