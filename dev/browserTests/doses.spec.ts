@@ -20,3 +20,13 @@ test('a new vial shows the reconstitution and appears on its compound', async ({
   await getButton(page, 'Save vial').click();
   await expect(getButton(page, '5 mg in 2 mL, Opened today, 5 mg left')).toBeVisible();
 });
+
+test('a double tap on a compound’s Log dose does not also save the dose', async ({ page }) => {
+  await openApp(page, '/compounds/tirzepatide?scenario=glp1');
+  await getButton(page, 'Log dose').click();
+  await getButton(page, 'Back').click();
+
+  await getButton(page, 'Log dose').dblclick({ delay: 40 });
+  await getButton(page, 'Save dose').click({ trial: true });
+  await expect(page.getByText('Tirzepatide logged')).toBeHidden();
+});

@@ -10,6 +10,7 @@ import { HealthSync } from '../health/HealthSync';
 import { LockGate } from '../lock/LockGate';
 import { EntitlementRefresh } from '../pro/EntitlementRefresh';
 import { ReminderSync } from '../reminders/ReminderSync';
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 export function RootLayout(): ReactElement {
   const { colors, isDark } = useTheme();
@@ -32,7 +33,10 @@ export function RootLayout(): ReactElement {
             fullScreenGestureEnabled: false,
           }}
           screenLayout={({ route, children }) => (
-            <FirstLaunchGuard routeName={route.name}>{children}</FirstLaunchGuard>
+            <FirstLaunchGuard routeName={route.name}>
+              {children}
+              <DoubleTapGuard />
+            </FirstLaunchGuard>
           )}
         />
       </ThemeProvider>
