@@ -1,6 +1,6 @@
-import { addDays, getRecordedDate, type DateRange } from '@/core/calendar';
+import { addDays, getRecordedDate, type DateRange, type LocalDate } from '@/core/calendar';
 import type { DoseLog, Vial } from '@/core/model';
-import { listOccurrences } from '@/core/occurrences';
+import { getAmountOnDate, listOccurrences } from '@/core/occurrences';
 import type { SiteZone } from '@/core/siteZones';
 import type { DrawNumber } from './createRandom';
 import type { GeneratedSchedule } from './generateSchedules';
@@ -9,6 +9,12 @@ import { recordDateTime } from './recordDateTime';
 interface GeneratedDose {
   log: DoseLog;
   source: GeneratedSchedule;
+}
+
+interface OpenVial {
+  vial: Vial;
+  /** In the compound's unit. */
+  remainingAmount: number;
 }
 
 // Fixed periods, so that even a weekly schedule has a late and a skipped dose within twelve weeks.
@@ -29,7 +35,7 @@ export function generateDoses(
     .sort((a, b) => Date.parse(a.log.takenAt) - Date.parse(b.log.takenAt));
   const takenDoses = doses.filter(({ log }) => log.status === 'taken');
   assignSiteZones(takenDoses);
-  const vials = assignVials(takenDoses);
+  const vials = assignVials(takenDoses, schedules, period.toDate);
   return { doseLogs: doses.map(({ log }) => log), vials };
 }
 
@@ -81,30 +87,47 @@ function assignSiteZones(doses: GeneratedDose[]): void {
   });
 }
 
-/** Opens a vial whenever the compound's current one cannot cover the dose. */
-function assignVials(doses: GeneratedDose[]): Vial[] {
+/** Opens a vial whenever the compound's current one cannot cover the dose, today's included. */
+function assignVials(
+  doses: GeneratedDose[],
+  schedules: GeneratedSchedule[],
+  today: LocalDate,
+): Vial[] {
   const vials: Vial[] = [];
-  const openVials = new Map<string, { vial: Vial; remainingAmount: number }>();
+  const openVials = new Map<string, OpenVial>();
+
+  function provideVial(
+    { compound, vial: size }: GeneratedSchedule,
+    amount: number,
+    date: LocalDate,
+  ): OpenVial | null {
+    if (size === undefined) return null;
+    const currentVial = openVials.get(compound.id);
+    if (currentVial && currentVial.remainingAmount >= amount) return currentVial;
+    if (currentVial) currentVial.vial.finished = true;
+    const vial: Vial = {
+      ...size,
+      id: `${compound.id}-vial-${vials.length + 1}`,
+      compoundId: compound.id,
+      openedOn: date,
+      finished: false,
+    };
+    const content = vial.contentMg ?? vial.contentIu ?? 0;
+    const scale = compound.unit === 'mcg' ? MICROGRAMS_PER_MILLIGRAM : 1;
+    const openVial = { vial, remainingAmount: content * scale };
+    openVials.set(compound.id, openVial);
+    vials.push(vial);
+    return openVial;
+  }
+
   for (const { log, source } of doses) {
-    if (source.vial === undefined) continue;
-    let openVial = openVials.get(log.compoundId);
-    if (openVial === undefined || openVial.remainingAmount < log.amount) {
-      if (openVial) openVial.vial.finished = true;
-      const vial: Vial = {
-        ...source.vial,
-        id: `${log.compoundId}-vial-${vials.length + 1}`,
-        compoundId: log.compoundId,
-        openedOn: getRecordedDate(log.takenAt),
-        finished: false,
-      };
-      const content = vial.contentMg ?? vial.contentIu ?? 0;
-      const scale = log.unit === 'mcg' ? MICROGRAMS_PER_MILLIGRAM : 1;
-      openVial = { vial, remainingAmount: content * scale };
-      openVials.set(log.compoundId, openVial);
-      vials.push(vial);
-    }
+    const openVial = provideVial(source, log.amount, getRecordedDate(log.takenAt));
+    if (openVial === null) continue;
     openVial.remainingAmount -= log.amount;
     log.vialId = openVial.vial.id;
+  }
+  for (const source of schedules) {
+    provideVial(source, getAmountOnDate(source.schedule, source.titrationSteps, today), today);
   }
   return vials;
 }

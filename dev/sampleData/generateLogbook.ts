@@ -28,7 +28,7 @@ export interface SampleLogbook {
 
 const DEFAULT_SEED = 20_270_111;
 
-/** Generates `protocol.dayCount` days of history. Nothing is recorded on `today` itself. */
+/** Generates `protocol.dayCount` days of history. Nothing is logged on `today` itself. */
 export function generateLogbook(
   protocol: SampleProtocol,
   today: LocalDate,

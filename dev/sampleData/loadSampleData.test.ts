@@ -4,6 +4,7 @@ import { listCompounds } from '@/db/compounds';
 import { listActiveSchedules } from '@/db/schedules';
 import { doseLogs } from '@/db/schema';
 import { readSettings } from '@/db/settings';
+import { readNewVialData } from '@/db/vialOverview';
 import { createTestDatabase } from '../testing/createTestDatabase';
 import { loadSampleData } from './loadSampleData';
 
@@ -28,6 +29,14 @@ describe.each(PROTOCOLS)('%s', (scenario) => {
       );
       expect(occurrences).not.toEqual([]);
     }
+  });
+
+  test('has no open vial that holds less than the next dose', () => {
+    loadSampleData(database, scenario, NOW);
+    const spentVials = listCompounds(database).flatMap(
+      ({ id }) => readNewVialData(database, id, TODAY).replacedVial ?? [],
+    );
+    expect(spentVials).toEqual([]);
   });
 
   test('has a skipped dose', () => {

@@ -1,4 +1,4 @@
-import { buildDoseLog, buildVial } from '@cadra/dev/testing/builders';
+import { buildVial } from '@cadra/dev/testing/builders';
 import { calculateVialRemainder, findDefaultVial } from './vialRemainder';
 
 describe('calculateVialRemainder', () => {
@@ -36,30 +36,30 @@ describe('calculateVialRemainder', () => {
 describe('findDefaultVial', () => {
   const oldVial = buildVial({ id: 'old', openedOn: '2026-12-01' });
   const newVial = buildVial({ id: 'new', openedOn: '2027-01-10' });
-  const dose = { date: '2027-01-11', previousDose: buildDoseLog({ vialId: 'old', amount: 2.5 }) };
+  const query = { date: '2027-01-11', dose: { amount: 2.5, unit: 'mg' }, previousVialId: 'old' };
 
   function buildUsage(vial, usedMg = 0) {
     return { vial, doseTotals: [{ amount: usedMg, unit: 'mg' }] };
   }
 
   test('stays with the previous vial while it holds a dose', () => {
-    expect(findDefaultVial([buildUsage(newVial), buildUsage(oldVial, 7.5)], dose)).toBe(oldVial);
+    expect(findDefaultVial([buildUsage(newVial), buildUsage(oldVial, 7.5)], query)).toBe(oldVial);
   });
 
   test('moves to another vial when the previous one holds less than a dose', () => {
-    expect(findDefaultVial([buildUsage(oldVial, 8), buildUsage(newVial)], dose)).toBe(newVial);
+    expect(findDefaultVial([buildUsage(oldVial, 8), buildUsage(newVial)], query)).toBe(newVial);
   });
 
   test('takes the most recently opened vial for a first dose', () => {
     const usages = [buildUsage(oldVial), buildUsage(newVial)];
-    expect(findDefaultVial(usages, { ...dose, previousDose: null })).toBe(newVial);
+    expect(findDefaultVial(usages, { ...query, previousVialId: null })).toBe(newVial);
   });
 
   test('keeps an empty vial when no other is open', () => {
-    expect(findDefaultVial([buildUsage(oldVial, 10)], dose)).toBe(oldVial);
+    expect(findDefaultVial([buildUsage(oldVial, 10)], query)).toBe(oldVial);
   });
 
   test.each([{ finished: true }, { openedOn: '2027-01-12' }])('ignores %p', (overrides) => {
-    expect(findDefaultVial([buildUsage(buildVial(overrides))], dose)).toBeNull();
+    expect(findDefaultVial([buildUsage(buildVial(overrides))], query)).toBeNull();
   });
 });

@@ -1,6 +1,6 @@
 import type { LocalDate } from './calendar';
 import { convertDoseAmount, type DoseAmount } from './doseUnits';
-import type { DoseLog, DoseUnit, Vial } from './model';
+import type { DoseUnit, Vial } from './model';
 import { roundHalfUp } from './rounding';
 
 export const VIAL_CONTENT_UNITS = ['mg', 'iu'] as const;
@@ -21,7 +21,13 @@ export type VialRemainder =
   /** A dose in `doseUnit` does not convert to the vial's content unit. */
   | { type: 'unknown'; doseUnit: DoseUnit };
 
-type PreviousDose = Pick<DoseLog, 'amount' | 'unit' | 'vialId'>;
+interface DefaultVialQuery {
+  date: LocalDate;
+  /** The dose to draw, or `null` when its amount is not known. */
+  dose: DoseAmount | null;
+  /** The vial of the compound's previous dose. */
+  previousVialId: string | null;
+}
 
 /** Subtraction leaves an absolute error, so a remainder is rounded at a fixed position. */
 const REMAINDER_FRACTION_DIGITS = 8;
@@ -70,18 +76,16 @@ export function isExceededByDose({ vial, doseTotals }: VialUsage, dose: DoseAmou
 
 /**
  * The vial that Log Dose preselects, among those open on `date`: the previous dose's vial until
- * it no longer holds that dose, then the most recently opened one.
+ * it no longer holds `dose`, then the most recently opened one.
  */
 export function findDefaultVial(
   vialUsages: readonly VialUsage[],
-  { date, previousDose }: { date: LocalDate; previousDose: PreviousDose | null },
+  { date, dose, previousVialId }: DefaultVialQuery,
 ): Vial | null {
   const openVials = vialUsages
     .filter(({ vial }) => !vial.finished && vial.openedOn <= date)
     .sort((first, second) => second.vial.openedOn.localeCompare(first.vial.openedOn));
-  const usableVials = openVials.filter(
-    (usage) => previousDose === null || !isExceededByDose(usage, previousDose),
-  );
-  const previousVial = usableVials.find(({ vial }) => vial.id === previousDose?.vialId);
+  const usableVials = openVials.filter((usage) => dose === null || !isExceededByDose(usage, dose));
+  const previousVial = usableVials.find(({ vial }) => vial.id === previousVialId);
   return (previousVial ?? usableVials[0] ?? openVials[0])?.vial ?? null;
 }

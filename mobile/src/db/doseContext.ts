@@ -1,12 +1,13 @@
 import type { DoseAmount } from '@/core/doseUnits';
 import { getDoseKey, type ScheduledDose } from '@/core/dueDoses';
 import type { DoseLog } from '@/core/model';
+import { isRecentDose } from '@/core/recentDose';
 import { calculateVialRemainder, type VialRemainder, type VialUsage } from '@/core/vialRemainder';
 import type { Database } from './database';
 import { findDoseLog, findPreviousDose, type OccurrenceLink } from './doseLogs';
-import { findScheduledDose, readOccurrenceChoices } from './dueDoses';
+import { findPreviousStep, findScheduledDose, readOccurrenceChoices } from './dueDoses';
+import { listActiveSchedules } from './schedules';
 import { listAdjacentSiteDoses } from './siteUsage';
-import { findPreviousStep } from './todayOverview';
 import { findVial, listOpenVials, listVialUsages } from './vials';
 
 export interface DoseContextQuery extends Pick<DoseLog, 'id' | 'compoundId' | 'takenAt'> {
@@ -22,6 +23,7 @@ export interface VialChoice extends VialUsage {
 export interface DoseContext {
   siteDoses: DoseLog[];
   previousDose: DoseLog | null;
+  isPreviousDoseRecent: boolean;
   linkedDose: ScheduledDose | null;
   /** The last taken amount of the linked schedule, when `linkedDose` is a new step. */
   previousStep: DoseAmount | null;
@@ -41,10 +43,18 @@ export function readDoseContext(database: Database, dose: DoseContextQuery): Dos
   });
   const isLinkListed = !linkedDose || openDoses.map(getDoseKey).includes(getDoseKey(linkedDose));
   const linkableDoses = isLinkListed ? openDoses : [...openDoses, linkedDose];
+  const previousDose = findPreviousDose(database, dose);
 
   return {
     siteDoses: listAdjacentSiteDoses(database, dose),
-    previousDose: findPreviousDose(database, dose),
+    previousDose,
+    isPreviousDoseRecent:
+      previousDose !== null &&
+      isRecentDose(previousDose, {
+        schedules: listActiveSchedules(database, compoundId),
+        takenAt: new Date(takenAt),
+        dueAt: linkedDose?.dueAt,
+      }),
     linkedDose,
     previousStep: linkedDose && findPreviousStep(database, linkedDose),
     linkableDoses: linkableDoses.sort(

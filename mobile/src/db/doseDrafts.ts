@@ -74,11 +74,16 @@ export function readDoseDefaults(
       : link && findScheduledDose(database, link);
   const previousDose = findPreviousDose(database, { id, compoundId, takenAt });
   const vialUsages = listVialUsages(database, listOpenVials(database, compoundId), id);
-  const vial = findDefaultVial(vialUsages, { date: getRecordedDate(takenAt), previousDose });
+  const dose = scheduledDose ? { amount: scheduledDose.amount, unit: compound.unit } : previousDose;
+  const vial = findDefaultVial(vialUsages, {
+    date: getRecordedDate(takenAt),
+    dose,
+    previousVialId: previousDose?.vialId ?? null,
+  });
   return {
     link: scheduledDose && toOccurrenceLink(scheduledDose),
-    amount: (scheduledDose ?? previousDose)?.amount ?? null,
-    unit: scheduledDose || !previousDose ? compound.unit : previousDose.unit,
+    amount: dose?.amount ?? null,
+    unit: dose?.unit ?? compound.unit,
     vialId: vial?.id ?? null,
   };
 }

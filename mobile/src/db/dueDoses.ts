@@ -6,6 +6,7 @@ import {
   type LocalDate,
   type RecordedDateTime,
 } from '@/core/calendar';
+import { calculateDoseRatio, type DoseAmount } from '@/core/doseUnits';
 import {
   findPreselectedDose,
   getLookbackDate,
@@ -136,6 +137,15 @@ export function findLastTakenAmount(
   { schedule, date }: ScheduledDose,
 ): Pick<DoseLog, 'amount' | 'unit'> | null {
   return getLastTakenStatement(database).all({ scheduleId: schedule.id, date })[0] ?? null;
+}
+
+/** The schedule's last taken amount when it differs from that of `dose`. */
+export function findPreviousStep(database: Database, dose: ScheduledDose): DoseAmount | null {
+  const lastTaken = findLastTakenAmount(database, dose);
+  if (lastTaken === null) return null;
+  const ratio = calculateDoseRatio({ amount: dose.amount, unit: dose.compound.unit }, lastTaken);
+  // Amounts whose units do not convert, such as mg and mL, cannot be compared.
+  return ratio === null || ratio === 1 ? null : lastTaken;
 }
 
 const LAST_DATE = '9999-12-31';

@@ -1,20 +1,29 @@
 import { and, between, eq, gte, inArray, lt, notExists, or, sql } from 'drizzle-orm';
-import { addDays, toLocalDate, toRecordedDateTime, type DateRange } from '@/core/calendar';
+import {
+  addDays,
+  toLocalDate,
+  toRecordedDateTime,
+  type DateRange,
+  type RecordedDateTime,
+} from '@/core/calendar';
 import { getWeekRange, listDayDoses, type CompoundDoseLog, type DayDoses } from '@/core/dayDoses';
-import { calculateDoseRatio, type DoseAmount } from '@/core/doseUnits';
+import type { DoseAmount } from '@/core/doseUnits';
 import {
   findNearestDose,
   listNextDoses,
   selectDueDoses,
   type ScheduledDose,
+  type TrackedSchedule,
 } from '@/core/dueDoses';
 import type { Compound } from '@/core/model';
+import { isRecentDose } from '@/core/recentDose';
 import { getZoneAges, type ZoneAges } from '@/core/siteRotation';
 import { suggestSiteZones } from '@/core/siteSuggestion';
 import type { SiteZone } from '@/core/siteZones';
 import { listCompounds } from './compounds';
 import { cacheStatement, type Database } from './database';
-import { findLastTakenAmount, listTrackedSchedules } from './dueDoses';
+import { findLatestDose } from './doseLogs';
+import { findPreviousStep, listTrackedSchedules } from './dueDoses';
 import { compounds, doseLogs, schedules } from './schema';
 import { readSettings } from './settings';
 import { listLatestSiteDoses } from './siteUsage';
@@ -23,6 +32,8 @@ export interface TodayDose extends ScheduledDose {
   suggestedZone: SiteZone | null;
   /** The schedule's last taken amount when it differs from this dose's: a new step. */
   previousStep: DoseAmount | null;
+  /** For a due dose, when the compound was last taken, if that is recent. */
+  recentDoseAt: RecordedDateTime | null;
 }
 
 /** A dose of another day has no suggestion and no step comparison. */
@@ -64,6 +75,7 @@ export function readTodayOverview(database: Database, now: Date): TodayOverview 
     ...dose,
     suggestedZone: suggestedZones[index] ?? null,
     previousStep: findPreviousStep(database, dose),
+    recentDoseAt: nearestDose && findRecentDoseTime(database, dose, { trackedSchedules, now }),
   }));
 
   return {
@@ -84,12 +96,18 @@ export function readTodayOverview(database: Database, now: Date): TodayOverview 
   };
 }
 
-export function findPreviousStep(database: Database, dose: ScheduledDose): DoseAmount | null {
-  const lastTaken = findLastTakenAmount(database, dose);
-  if (lastTaken === null) return null;
-  const ratio = calculateDoseRatio({ amount: dose.amount, unit: dose.compound.unit }, lastTaken);
-  // Amounts whose units do not convert, such as mg and mL, cannot be compared.
-  return ratio === null || ratio === 1 ? null : lastTaken;
+function findRecentDoseTime(
+  database: Database,
+  { compound, dueAt }: ScheduledDose,
+  { trackedSchedules, now }: { trackedSchedules: TrackedSchedule[]; now: Date },
+): RecordedDateTime | null {
+  const latestDose = findLatestDose(database, compound.id);
+  const compoundSchedules = trackedSchedules.filter(
+    (tracked) => tracked.compound.id === compound.id,
+  );
+  const isRecent =
+    latestDose && isRecentDose(latestDose, { schedules: compoundSchedules, takenAt: now, dueAt });
+  return isRecent ? latestDose.takenAt : null;
 }
 
 const getRangeLogsStatement = cacheStatement((database) => {

@@ -1,10 +1,11 @@
-import type { LocalDate } from '@/core/calendar';
+import { toInstant, type LocalDate } from '@/core/calendar';
 import type { DoseAmount } from '@/core/doseUnits';
-import type { TrackedSchedule } from '@/core/dueDoses';
+import { listNextDoses, type TrackedSchedule } from '@/core/dueDoses';
 import type { Compound, Vial } from '@/core/model';
 import {
   calculateVialRemainder,
   findDefaultVial,
+  isExceededByDose,
   isVialEmpty,
   type VialUsage,
 } from '@/core/vialRemainder';
@@ -21,6 +22,8 @@ export interface CompoundVialList {
   hasOlderVials: boolean;
   /** The vial that the next doses come from, or `null` when no open vial has anything left. */
   vialInUseId: string | null;
+  /** The amount of the next scheduled dose, else that of the last dose. */
+  nextDose: DoseAmount | null;
   schedules: TrackedSchedule[];
 }
 
@@ -30,6 +33,8 @@ export interface VialEditorData {
   vial: Vial | null;
   /** The compound's latest vial, which prefills a new one. */
   previousVial: Vial | null;
+  /** For a new vial, the open one that holds less than the next dose. */
+  replacedVial: VialUsage | null;
   doseTotals: DoseAmount[];
   /** Empty while the next doses come from another vial. */
   schedules: TrackedSchedule[];
@@ -42,18 +47,25 @@ export function readCompoundVials(
   const { compoundId, today, finishedLimit } = query;
   const openVials = listVialUsages(database, listOpenVials(database, compoundId));
   const finishedVials = listFinishedVials(database, compoundId, finishedLimit + 1);
+  const schedules = listTrackedSchedules(database, today, compoundId);
+  const latestDose = findLatestDose(database, compoundId);
+  const [scheduledDose] = listNextDoses(schedules, toInstant(today, '00:00'));
+  const nextDose = scheduledDose
+    ? { amount: scheduledDose.amount, unit: scheduledDose.compound.unit }
+    : latestDose;
   const vialInUse = findDefaultVial(
     openVials.filter(
       ({ vial, doseTotals }) => !isVialEmpty(calculateVialRemainder(vial, doseTotals)),
     ),
-    { date: today, previousDose: findLatestDose(database, compoundId) },
+    { date: today, dose: nextDose, previousVialId: latestDose?.vialId ?? null },
   );
   return {
     openVials,
     finishedVials: finishedVials.slice(0, finishedLimit),
     hasOlderVials: finishedVials.length > finishedLimit,
     vialInUseId: vialInUse?.id ?? null,
-    schedules: listTrackedSchedules(database, today, compoundId),
+    nextDose,
+    schedules,
   };
 }
 
@@ -84,11 +96,17 @@ function readEditorData(
   if (compound === null) return null;
   const list = readCompoundVials(database, { compoundId, today, finishedLimit: 1 });
   const [usage] = vial ? listVialUsages(database, [vial]) : [];
-  const isNextInUse = list.vialInUseId === null || list.vialInUseId === vial?.id;
+  const { nextDose } = list;
+  const replacedVial =
+    vial === null && nextDose
+      ? list.openVials.find((openVial) => isExceededByDose(openVial, nextDose))
+      : undefined;
+  const isNextInUse = [null, vial?.id, replacedVial?.vial.id].includes(list.vialInUseId);
   return {
     compound,
     vial,
     previousVial: list.openVials[0]?.vial ?? list.finishedVials[0] ?? null,
+    replacedVial: replacedVial ?? null,
     doseTotals: usage?.doseTotals ?? [],
     schedules: isNextInUse ? list.schedules : [],
   };

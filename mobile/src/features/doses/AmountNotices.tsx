@@ -1,7 +1,9 @@
+import History from 'lucide-react-native/icons/history';
 import { useEffect, useState, type ReactElement } from 'react';
 import { findUnusualAmount } from '@/core/unusualAmount';
 import type { DoseContext } from '@/db/doseContext';
 import { Notice } from '@/design/Notice';
+import { useToday } from '@/features/common/clock';
 import { useI18n } from '@/i18n/useI18n';
 import { useEnteredDose } from './doseForm';
 
@@ -10,17 +12,24 @@ const TYPING_DELAY_MS = 400;
 
 interface AmountNoticesProps {
   context: DoseContext;
-  showsNewStep: boolean;
+  isNewDose: boolean;
 }
 
-/** Facts about the amount. They never block a save and never advise. */
-export function AmountNotices({ context, showsNewStep }: AmountNoticesProps): ReactElement {
-  const { t, formatAmount } = useI18n();
+/** Facts about the amount and the previous dose. They never block a save and never advise. */
+export function AmountNotices({ context, isNewDose }: AmountNoticesProps): ReactElement {
+  const { t, formatAmount, formatDateTime } = useI18n();
+  const today = useToday();
   const unusualMessage = useDebouncedValue(useUnusualAmountMessage(context), TYPING_DELAY_MS);
-  const { previousStep } = context;
+  const { previousDose, isPreviousDoseRecent, previousStep } = context;
   return (
     <>
-      {showsNewStep && previousStep && (
+      {isNewDose && isPreviousDoseRecent && previousDose && (
+        <Notice
+          icon={History}
+          message={t('doses.lastDose', { dateTime: formatDateTime(previousDose.takenAt, today) })}
+        />
+      )}
+      {isNewDose && previousStep && (
         <Notice
           message={t('doses.notices.newStep', {
             amount: formatAmount(previousStep.amount, previousStep.unit),

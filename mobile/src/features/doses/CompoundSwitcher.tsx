@@ -18,16 +18,19 @@ interface CompoundSwitcherProps {
   compound: Compound;
   compounds: Compound[];
   context: DoseContext;
+  /** `false` while a notice gives the last dose. */
+  showsLastDose: boolean;
 }
 
 export function CompoundSwitcher({
   compound,
   compounds,
   context,
+  showsLastDose,
 }: CompoundSwitcherProps): ReactElement {
   const { t } = useI18n();
   const { onChange } = useField<string>('compoundId');
-  const summary = useCompoundSummary(context);
+  const summary = useCompoundSummary(compound, context, showsLastDose);
   const [isOpen, setIsOpen] = useState(false);
   const canSwitch = compounds.length > 1;
 
@@ -57,13 +60,18 @@ export function CompoundSwitcher({
   );
 }
 
-/** The selected vial, or else the last dose. */
-function useCompoundSummary({ vialChoices, previousDose }: DoseContext): string {
+/** The selected vial, else the last dose, else the category. */
+function useCompoundSummary(
+  { category }: Compound,
+  { vialChoices, previousDose }: DoseContext,
+  showsLastDose: boolean,
+): string {
   const i18n = useI18n();
   const today = useToday();
   const usage = useSelectedVial(vialChoices);
   if (usage) return i18n.t('doses.vial.summary', describeVial(i18n, usage, today));
   if (previousDose === null) return i18n.t('doses.firstDose');
+  if (!showsLastDose) return i18n.t(`common.categories.${category}`);
   return i18n.t('doses.lastDose', { dateTime: i18n.formatDateTime(previousDose.takenAt, today) });
 }
 

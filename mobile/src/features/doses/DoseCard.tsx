@@ -40,7 +40,12 @@ export function DoseCard({ compound, compounds, context, storedLog }: DoseCardPr
 
   return (
     <Card>
-      <CompoundSwitcher compound={compound} compounds={compounds} context={context} />
+      <CompoundSwitcher
+        compound={compound}
+        compounds={compounds}
+        context={context}
+        showsLastDose={storedLog !== null || !context.isPreviousDoseRecent}
+      />
       {storedLog?.status === 'skipped' && (
         <SegmentedControl
           accessibilityLabel={t('doses.status.label')}
@@ -53,9 +58,9 @@ export function DoseCard({ compound, compounds, context, storedLog }: DoseCardPr
         <FormDecimalField name="amount" label={t('doses.amount')} suffix={unitPicker} />
         <FormDateTimeField name="takenAt" label={t('doses.when')} />
       </FieldRow>
-      {isTaken && <AmountNotices context={context} showsNewStep={storedLog === null} />}
+      {isTaken && <AmountNotices context={context} isNewDose={storedLog === null} />}
       <CountsAsRow linkableDoses={context.linkableDoses} linkedDose={context.linkedDose} />
-      {isTaken && <FinishVialOffer vialChoices={context.vialChoices} />}
+      {isTaken && <FinishVialOffer compound={compound} vialChoices={context.vialChoices} />}
     </Card>
   );
 }

@@ -1,12 +1,8 @@
-import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import type { Compound, Vial } from '@/core/model';
 import { calculateVialDraw, RECONSTITUTION_FRACTION_DIGITS } from '@/core/reconstitution';
-import { isExceededByDose } from '@/core/vialRemainder';
 import type { VialChoice } from '@/db/doseContext';
 import { CardList } from '@/design/Card';
-import { IconTile } from '@/design/IconTile';
 import { ItemRow } from '@/design/ItemRow';
 import { useToday } from '@/features/common/clock';
 import { useField } from '@/features/common/forms/useField';
@@ -14,7 +10,8 @@ import { OptionSheet } from '@/features/common/OptionSheet';
 import { VialIcon } from '@/features/vials/VialIcon';
 import { describeVial, formatVialSize } from '@/features/vials/vialText';
 import { useI18n } from '@/i18n/useI18n';
-import { useEnteredDose, useSelectedVial } from './doseForm';
+import { AddVialRow } from './AddVialRow';
+import { useEnteredDose, useNeedsNewVial, useSelectedVial } from './doseForm';
 
 const NO_VIAL_KEY = 'none';
 
@@ -24,25 +21,15 @@ interface DoseVialCardProps {
 }
 
 export function DoseVialCard({ compound, vialChoices }: DoseVialCardProps): ReactElement | null {
-  const { t } = useI18n();
-  const dose = useEnteredDose();
-  const isInjected = compound.rotationZones.length > 0;
-  const needsVial = vialChoices.every((usage) => dose !== null && isExceededByDose(usage, dose));
-  const offersNewVial = isInjected && needsVial && !compound.archived;
+  const needsNewVial = useNeedsNewVial(compound, vialChoices);
+  const selectedVial = useSelectedVial(vialChoices)?.vial;
+  // With an open vial selected, `FinishVialOffer` has the row, above the body map.
+  const offersNewVial = needsNewVial && (!selectedVial || selectedVial.finished);
   if (vialChoices.length === 0 && !offersNewVial) return null;
   return (
     <CardList>
       {vialChoices.length > 0 && <VialPickerRow compound={compound} vialChoices={vialChoices} />}
-      {offersNewVial && (
-        <ItemRow
-          title={t('doses.vial.add')}
-          subtitle={t('doses.vial.addHint')}
-          leading={<IconTile icon={Plus} />}
-          onPress={() =>
-            router.navigate({ pathname: '/vials/new', params: { compoundId: compound.id } })
-          }
-        />
-      )}
+      {offersNewVial && <AddVialRow compoundId={compound.id} />}
     </CardList>
   );
 }

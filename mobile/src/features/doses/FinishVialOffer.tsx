@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Compound } from '@/core/model';
 import { isEmptiedByDose, isExceededByDose } from '@/core/vialRemainder';
 import type { VialChoice } from '@/db/doseContext';
 import { Divider } from '@/design/Card';
@@ -7,16 +8,22 @@ import { SwitchRow } from '@/design/SwitchRow';
 import { spacing } from '@/design/tokens';
 import { useField } from '@/features/common/forms/useField';
 import { useI18n } from '@/i18n/useI18n';
-import { useEnteredDose, useSelectedVial } from './doseForm';
+import { AddVialRow } from './AddVialRow';
+import { useEnteredDose, useNeedsNewVial, useSelectedVial } from './doseForm';
+
+interface FinishVialOfferProps {
+  compound: Compound;
+  vialChoices: VialChoice[];
+}
 
 /** Appears when the selected vial is open and will be empty after this dose. */
 export function FinishVialOffer({
+  compound,
   vialChoices,
-}: {
-  vialChoices: VialChoice[];
-}): ReactElement | null {
+}: FinishVialOfferProps): ReactElement | null {
   const { t } = useI18n();
   const usage = useSelectedVial(vialChoices);
+  const needsNewVial = useNeedsNewVial(compound, vialChoices);
   const dose = useEnteredDose();
   const { value: finishedVialId, onChange } = useField<string | null>('finishedVialId');
   if (!usage || !dose || usage.vial.finished || !isEmptiedByDose(usage, dose)) return null;
@@ -32,6 +39,7 @@ export function FinishVialOffer({
         value={finishedVialId === usage.vial.id}
         onChange={(isFinished) => onChange(isFinished ? usage.vial.id : null)}
       />
+      {needsNewVial && <AddVialRow compoundId={compound.id} />}
     </View>
   );
 }

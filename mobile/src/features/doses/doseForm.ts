@@ -1,8 +1,9 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import { z } from 'zod/v3';
 import type { DoseAmount } from '@/core/doseUnits';
-import { DOSE_STATUSES, DOSE_UNITS, type DoseLog } from '@/core/model';
+import { DOSE_STATUSES, DOSE_UNITS, type Compound, type DoseLog } from '@/core/model';
 import { SITE_ZONES, type SiteZone } from '@/core/siteZones';
+import { isExceededByDose } from '@/core/vialRemainder';
 import type { VialChoice } from '@/db/doseContext';
 import type { DoseDraft } from '@/db/doseDrafts';
 import type { OccurrenceLink } from '@/db/doseLogs';
@@ -89,4 +90,14 @@ export function useEnteredDose(): DoseAmount | null {
 export function useSelectedVial(vialChoices: VialChoice[]): VialChoice | undefined {
   const vialId = useDoseValue('vialId');
   return vialChoices.find(({ vial }) => vial.id === vialId);
+}
+
+/** Whether the compound is injected and none of `vialChoices` holds the entered dose. */
+export function useNeedsNewVial(
+  { rotationZones, archived }: Compound,
+  vialChoices: VialChoice[],
+): boolean {
+  const dose = useEnteredDose();
+  const isOutOfVials = vialChoices.every((usage) => dose !== null && isExceededByDose(usage, dose));
+  return rotationZones.length > 0 && !archived && isOutOfVials;
 }

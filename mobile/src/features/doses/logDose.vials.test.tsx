@@ -102,3 +102,57 @@ describe('the dose that empties a vial', () => {
     expect(findVial(database, 'vial').finished).toBe(false);
   });
 });
+
+describe('a vial that holds the last amount but not the new step', () => {
+  let database;
+
+  beforeEach(async () => {
+    ({ database } = await renderWithRows(url, {
+      ...buildRows(2.5, { contentMg: 5 }),
+      schedules: [buildSchedule({ amount: 5 })],
+    }));
+  });
+
+  async function addVial({ finishesPrevious }) {
+    await pressControl(/^Add a vial/);
+    if (!finishesPrevious) await pressControl('Mark previous vial as finished', 'switch');
+    await pressControl('Save vial');
+  }
+
+  test('gives way to a new vial even while it stays open', async () => {
+    await addVial({ finishesPrevious: false });
+    await pressControl('Save dose');
+    const [newVial, previousVial] = listOpenVials(database, 'compound');
+    expect([listDoseLogs(database)[1].vialId, previousVial.id]).toEqual([newVial.id, 'vial']);
+  });
+
+  test('is finished by the vial that replaces it', async () => {
+    await addVial({ finishesPrevious: true });
+    expect(findVial(database, 'vial').finished).toBe(true);
+  });
+
+  test('is open again when the new vial is undone', async () => {
+    await addVial({ finishesPrevious: true });
+    await pressControl('Undo');
+    expect(listOpenVials(database, 'compound')).toMatchObject([{ id: 'vial' }]);
+  });
+
+  test('does not stay selected after it was chosen and then replaced', async () => {
+    await pressControl(/^Vial: 5 mg in 2 mL/);
+    await pressControl(/^5 mg in 2 mL/, 'radio');
+    await addVial({ finishesPrevious: true });
+    await pressControl('Save dose');
+    expect(listDoseLogs(database)[1].vialId).toBe(listOpenVials(database, 'compound')[0].id);
+  });
+});
+
+test('a spare vial does not offer to finish one that still holds a dose', async () => {
+  await renderWithRows('/vials/new?compoundId=compound', buildRows(2.5));
+  await screen.findByRole('button', { name: 'Save vial' });
+  expect(screen.queryByRole('switch')).toBeNull();
+});
+
+test('a recent dose is pointed out beside the selected vial', async () => {
+  await renderWithRows(url, { ...buildRows(2.5), doseLogs: [buildDoseLog({ vialId: 'vial' })] });
+  expect(await screen.findByText('Last dose: Today, 08:00')).toBeOnTheScreen();
+});

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import type { Compound } from '@/core/model';
 import { readDoseDefaults, readSuggestedZone } from '@/db/doseDrafts';
+import { findVial } from '@/db/vials';
 import { useOnLogbookChange } from '@/features/common/logbookChanges';
 import { useReportFailure } from '@/features/common/toasts';
 import { useServices } from '@/features/common/useServices';
@@ -42,6 +43,11 @@ export function useDoseDefaults({ form, compounds, pinnedFields }: DoseDefaultsO
       if (!pinned.has('siteZone') || suggestedZone === null) {
         form.setValue('siteZone', suggestedZone, options);
       }
+    }
+
+    // A vial that the user chose here can be finished or deleted while the form is open.
+    if (fields.vialId !== null && !pinnedFields.includes('vialId')) {
+      if (findVial(database, fields.vialId)?.finished !== false) pinned.delete('vialId');
     }
 
     const link = pinned.has('link') ? fields.link : undefined;

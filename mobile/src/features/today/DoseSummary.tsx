@@ -1,3 +1,4 @@
+import History from 'lucide-react-native/icons/history';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ZoneAges } from '@/core/siteRotation';
@@ -19,10 +20,10 @@ interface DoseSummaryProps {
   pill: ReactNode;
 }
 
-/** The large presentation of one dose: name, amount, suggested site and any new step. */
+/** The large presentation of one dose: name, amount, suggested site and any notices. */
 export function DoseSummary({ dose, zoneAges, pill }: DoseSummaryProps): ReactElement {
   const { t, formatNumber } = useI18n();
-  const { site, newStep } = useDoseTexts(dose);
+  const { site, newStep, recentDose } = useDoseTexts(dose);
   const isLargeText = useIsLargeText();
   const { compound, suggestedZone } = dose;
   const picture = suggestedZone ? (
@@ -52,6 +53,7 @@ export function DoseSummary({ dose, zoneAges, pill }: DoseSummaryProps): ReactEl
         </Column>
         {!isLargeText && picture}
       </Row>
+      {recentDose && <Notice icon={History} message={recentDose} />}
       {newStep && <Notice message={newStep} />}
     </>
   );

@@ -25,7 +25,8 @@ export function OpenDoseRow({ dose, actions, isInDayList }: OpenDoseRowProps): R
   const styles = useStyles();
   const texts = useDoseTexts(dose);
   const showsOverdue = texts.isOverdue && !isInDayList;
-  const details = showsOverdue ? [texts.site] : [texts.time, texts.site];
+  const isTimeInOverdueLabel = showsOverdue && texts.dayOrTime === texts.time;
+  const details = isTimeInOverdueLabel ? [texts.site] : [texts.time, texts.site];
   const subtitle = details.filter(Boolean).join(' · ');
   const openLogDose = () => actions.openLogDose(dose);
 
@@ -45,11 +46,11 @@ export function OpenDoseRow({ dose, actions, isInDayList }: OpenDoseRowProps): R
               {subtitle}
             </Text>
           )}
-          {texts.newStep && (
-            <Text variant="caption" color="accent">
-              {texts.newStep}
+          {[texts.recentDose, texts.newStep].filter(Boolean).map((notice) => (
+            <Text key={notice} variant="caption" color="accent">
+              {notice}
             </Text>
-          )}
+          ))}
         </Column>
       </Touchable>
       <Touchable

@@ -206,3 +206,36 @@ test('a failed read offers a retry', async () => {
   await pressControl('Try again');
   expect(screen.getByText('Overdue · 08:00')).toBeVisible();
 });
+
+describe('the last dose', () => {
+  const now = '2027-01-18T08:05:00';
+
+  test('is pointed out when an extra dose was taken the evening before a weekly one', async () => {
+    const extraDose = {
+      scheduleId: null,
+      scheduledDate: null,
+      takenAt: '2027-01-17T18:00:00+01:00',
+    };
+    await renderApp({ now, prepare: (database) => storeLoggedMonday(database, extraDose) });
+    expect(await screen.findByText('Last dose: Yesterday, 18:00')).toBeVisible();
+  });
+
+  test('is not mentioned when it was taken on schedule', async () => {
+    await renderApp({ now, prepare: (database) => storeLoggedMonday(database) });
+    await screen.findByRole('button', { name: /^Log dose: Tirzepatide/ });
+    expect(screen.queryByText(/^Last dose/)).toBeNull();
+  });
+});
+
+test('the row of an earlier day’s dose gives its time, which tells two schedules apart', async () => {
+  await renderApp({
+    now: '2027-01-12T07:50:00',
+    prepare: (database) => {
+      storeSchedule(database, { type: 'daily' });
+      storeSchedule(database, { id: 'evening', type: 'daily', timeOfDay: '20:00' });
+    },
+  });
+  expect(await screen.findByRole('button', { name: /^Log dose.*Yesterday/ })).toHaveTextContent(
+    /Overdue · Yesterday.*20:00/,
+  );
+});

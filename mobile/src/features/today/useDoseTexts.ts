@@ -14,16 +14,17 @@ export interface DoseTexts {
   dayOrTime: string;
   site: string | null;
   newStep: string | null;
+  recentDose: string | null;
   logLabel: string;
   skipLabel: string;
 }
 
 /** The texts that every presentation of a scheduled dose shares. */
 export function useDoseTexts(dose: ShownDose): DoseTexts {
-  const { t, formatAmount, formatDay, formatTime } = useI18n();
+  const { t, formatAmount, formatDateTime, formatDay, formatTime } = useI18n();
   const today = useToday();
   const isDoseOverdue = isOverdue(dose, useNow());
-  const { compound, date, schedule, suggestedZone, previousStep } = dose;
+  const { compound, date, schedule, suggestedZone, previousStep, recentDoseAt } = dose;
   const name = compound.name;
   const amount = formatAmount(dose.amount, compound.unit);
   const time = formatTime(schedule.timeOfDay);
@@ -33,7 +34,10 @@ export function useDoseTexts(dose: ShownDose): DoseTexts {
   const newStep = previousStep
     ? t('today.dose.newStep', { amount: formatAmount(previousStep.amount, previousStep.unit) })
     : null;
-  const details = [isDoseOverdue && t('today.dose.overdue'), dayAndTime, site, newStep]
+  const recentDose = recentDoseAt
+    ? t('doses.lastDose', { dateTime: formatDateTime(recentDoseAt, today) })
+    : null;
+  const details = [isDoseOverdue && t('today.dose.overdue'), dayAndTime, site, newStep, recentDose]
     .filter(Boolean)
     .join(t('common.listSeparator'));
 
@@ -45,6 +49,7 @@ export function useDoseTexts(dose: ShownDose): DoseTexts {
     dayOrTime: date === today ? time : day,
     site,
     newStep,
+    recentDose,
     logLabel: t('today.dose.logLabel', { name, amount, details }),
     skipLabel: t('today.dose.skipLabel', { name, time: dayAndTime }),
   };

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { combineUndoWrites, type Database, type UndoWrite } from '@/db/database';
 import type { VialEditorData } from '@/db/vialOverview';
 import { deleteVial, saveVial } from '@/db/vials';
 import { CardList } from '@/design/Card';
@@ -12,6 +13,7 @@ import { useServices } from '@/features/common/useServices';
 import { useI18n } from '@/i18n/useI18n';
 import { ReconstitutionPanel } from './ReconstitutionPanel';
 import { RemainderCard } from './RemainderCard';
+import { ReplacedVialSwitch } from './ReplacedVialSwitch';
 import { VialFieldsCard } from './VialFieldsCard';
 import { createVialSchema, getInitialFields, type VialValues } from './vialForm';
 
@@ -21,12 +23,18 @@ export function VialEditor({ data }: { data: VialEditorData }): ReactElement {
   const { createId } = useServices();
   const mutate = useLogbookMutation();
   const editor = useEditor(createVialSchema(i18n), getInitialFields(i18n, data, useToday()));
-  const { compound, vial } = data;
+  const { compound, vial, replacedVial } = data;
+  const [finishesReplacedVial, setFinishesReplacedVial] = useState(true);
 
   function submitVial(values: VialValues): void {
     const savedVial = { ...values, id: vial?.id ?? createId(), compoundId: compound.id };
-    const message = t('vials.saved');
-    if (mutate((database) => saveVial(database, savedVial), { message })) editor.close();
+    const changedVials =
+      replacedVial && finishesReplacedVial
+        ? [savedVial, { ...replacedVial.vial, finished: true }]
+        : [savedVial];
+    const write = (database: Database): UndoWrite =>
+      combineUndoWrites(changedVials.map((changedVial) => saveVial(database, changedVial)));
+    if (mutate(write, { message: t('vials.saved') })) editor.close();
   }
 
   function removeVial(id: string): void {
@@ -45,6 +53,13 @@ export function VialEditor({ data }: { data: VialEditorData }): ReactElement {
       }
     >
       <VialFieldsCard />
+      {replacedVial && (
+        <ReplacedVialSwitch
+          usage={replacedVial}
+          value={finishesReplacedVial}
+          onChange={setFinishesReplacedVial}
+        />
+      )}
       <ReconstitutionPanel compoundUnit={compound.unit} />
       <RemainderCard data={data} />
       {vial && <FinishedSwitch />}

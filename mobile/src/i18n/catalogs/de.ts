@@ -1269,6 +1269,7 @@ export const de: Catalog = {
     saved: 'Vial gespeichert',
     deleted: 'Vial gelöscht. Die Dosen bleiben erhalten.',
     finished: 'Aufgebraucht',
+    finishPrevious: 'Vorheriges Vial ist aufgebraucht',
     finishedHint: 'Ein aufgebrauchtes Vial steht beim Eintragen einer Dosis nicht zur Wahl.',
     type: { label: 'Art des Vials', powder: 'Pulver', premixed: 'Fertiglösung' },
     fields: {

@@ -1265,6 +1265,7 @@ export const es: Catalog = {
     saved: 'Vial guardado',
     deleted: 'Vial eliminado. Sus dosis se conservan.',
     finished: 'Terminado',
+    finishPrevious: 'Marcar el vial anterior como terminado',
     finishedHint: 'Un vial terminado no aparece al registrar una dosis.',
     type: { label: 'Tipo de vial', powder: 'Polvo', premixed: 'Premezclado' },
     fields: {

@@ -1273,6 +1273,7 @@ export const fr: Catalog = {
     saved: 'Flacon enregistré',
     deleted: 'Flacon supprimé. Ses doses sont conservées.',
     finished: 'Terminé',
+    finishPrevious: 'Marquer l’ancien flacon terminé',
     finishedHint: 'Un flacon terminé n’est plus proposé quand vous notez une dose.',
     type: { label: 'Type de flacon', powder: 'Poudre', premixed: 'Solution' },
     fields: {

@@ -1221,6 +1221,7 @@ export const ja: Catalog = {
     saved: 'バイアルを保存しました',
     deleted: 'バイアルを削除しました。投与の記録は残ります。',
     finished: '使用済み',
+    finishPrevious: '前のバイアルを使用済みにする',
     finishedHint: '使用済みのバイアルは、投与の記録時に表示されません。',
     type: { label: 'バイアルの種類', powder: '粉末', premixed: '調製済み' },
     fields: {

@@ -1207,6 +1207,7 @@ export const ko: Catalog = {
     saved: '바이알을 저장했어요',
     deleted: '바이알을 삭제했어요. 투여 기록은 그대로 남아요.',
     finished: '사용 완료',
+    finishPrevious: '이전 바이알을 사용 완료로 표시',
     finishedHint: '다 쓴 바이알은 투여를 기록할 때 표시되지 않아요.',
     type: { label: '바이알 종류', powder: '분말', premixed: '액상' },
     fields: {

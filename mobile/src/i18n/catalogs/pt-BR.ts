@@ -1253,6 +1253,7 @@ export const ptBR: Catalog = {
     saved: 'Frasco salvo',
     deleted: 'Frasco excluído. As doses ficam guardadas.',
     finished: 'Finalizado',
+    finishPrevious: 'Marcar frasco anterior como finalizado',
     finishedHint: 'Um frasco finalizado não aparece ao registrar uma dose.',
     type: { label: 'Tipo de frasco', powder: 'Pó', premixed: 'Solução pronta' },
     fields: {

@@ -1178,6 +1178,7 @@ export const zhHans: Catalog = {
     saved: '药瓶已保存',
     deleted: '药瓶已删除，用药记录仍会保留。',
     finished: '已用完',
+    finishPrevious: '将上一个药瓶标为已用完',
     finishedHint: '记录用药时不会显示已用完的药瓶。',
     type: { label: '药瓶类型', powder: '粉剂', premixed: '预混液' },
     fields: {

@@ -6,6 +6,7 @@ export const vials = {
   saved: 'Vial saved',
   deleted: 'Vial deleted. Its doses are kept.',
   finished: 'Finished',
+  finishPrevious: 'Mark previous vial as finished',
   finishedHint: 'A finished vial is not offered when you log a dose.',
   type: { label: 'Vial type', powder: 'Powder', premixed: 'Premixed' },
   fields: {
