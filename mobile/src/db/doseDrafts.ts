@@ -96,7 +96,10 @@ export function readDoseDraft(database: Database, request: DoseDraftRequest): Do
   const compound = findDraftCompound(database, compoundId, now);
   if (compound === null) return null;
 
-  const isBackFill = requestedDose !== null && isEarlierOverdueDose(database, requestedDose, now);
+  const isBackFill =
+    requestedDose !== null &&
+    isOverdue(requestedDose, now) &&
+    (request.isBackFill === true || !isCurrentDose(database, requestedDose, now));
   const takenAt = toRecordedDateTime(isBackFill ? requestedDose.dueAt : now);
   const link = requestedDose ? toOccurrenceLink(requestedDose) : undefined;
   // A back-filled dose was injected already, so a suggestion would record a guess.
@@ -123,12 +126,9 @@ function readCurrentDoses(database: Database, now: Date): ScheduledDose[] {
   return listCurrentDoses(listTrackedSchedules(database, toLocalDate(now)), now);
 }
 
-/** Overdue, and no longer the dose that Today shows for its schedule. */
-function isEarlierOverdueDose(database: Database, dose: ScheduledDose, now: Date): boolean {
-  return (
-    isOverdue(dose, now) &&
-    !readCurrentDoses(database, now).map(getDoseKey).includes(getDoseKey(dose))
-  );
+/** Whether Today shows `dose` for its schedule. */
+function isCurrentDose(database: Database, dose: ScheduledDose, now: Date): boolean {
+  return readCurrentDoses(database, now).map(getDoseKey).includes(getDoseKey(dose));
 }
 
 /** Without `compoundId`: the compound that is due, else the last one taken, else the first. */
