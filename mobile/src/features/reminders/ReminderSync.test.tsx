@@ -1,5 +1,11 @@
 import { buildDoseLog } from '@cadra/dev/testing/builders';
-import { flushUpdates, pressControl, renderApp, setAppState } from '@cadra/dev/testing/renderApp';
+import {
+  fillField,
+  flushUpdates,
+  pressControl,
+  renderApp,
+  setAppState,
+} from '@cadra/dev/testing/renderApp';
 import { storeSchedule } from '@cadra/dev/testing/storeSchedule';
 import { act, screen } from '@testing-library/react-native';
 import { screen as routerScreen } from 'expo-router/testing-library';
@@ -94,6 +100,14 @@ describe('taps', () => {
     const { notifications } = await renderWithSchedule();
     await tapNotification(notifications, MONDAY_IDENTIFIER);
     expect(routerScreen).toHavePathnameWithParams(LOG_DOSE_URL);
+  });
+
+  test('a tap for the dose whose form is open keeps that form', async () => {
+    const { notifications } = await renderWithSchedule();
+    await pressControl(/^Log dose: Tirzepatide/);
+    await fillField('Amount', '2');
+    await tapNotification(notifications, MONDAY_IDENTIFIER);
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('2');
   });
 
   test('the tap that launched the app opens Log Dose', async () => {

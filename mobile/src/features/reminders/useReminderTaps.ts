@@ -17,8 +17,10 @@ export function useReminderTaps(): void {
     const { dueDoses } = readTodayOverview(database, new Date());
     const dose = dueDoses.find((dueDose) => getReminderIdentifier([dueDose]) === identifier);
     if (dose) {
-      // `navigate` would replace a Log Dose form that is open for another dose.
-      router.push(getLogDoseHref(dose));
+      // An open form for this occurrence is reused, and one for another is kept below.
+      router.push(getLogDoseHref(dose), {
+        dangerouslySingular: (_, { scheduleId, scheduledDate }) => `${scheduleId}@${scheduledDate}`,
+      });
       return;
     }
     if (router.canDismiss()) router.dismissAll();
