@@ -13,8 +13,6 @@ export interface SheetProps {
   isVisible: boolean;
   title: string;
   onClose: () => void;
-  /** Called once the sheet is gone. Open another sheet from here only. */
-  onHidden?: () => void;
   /** Buttons pinned below the scrolling content. */
   footer?: ReactNode;
   children?: ReactNode;
@@ -25,7 +23,6 @@ export function Sheet({
   isVisible,
   title,
   onClose,
-  onHidden,
   footer,
   children,
 }: SheetProps): ReactElement | null {
@@ -42,7 +39,6 @@ export function Sheet({
       aria-label={title}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      onModalHide={onHidden}
       animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
       animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
       animationInTiming={240}
