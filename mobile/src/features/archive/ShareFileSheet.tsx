@@ -1,15 +1,14 @@
 import LockOpen from 'lucide-react-native/icons/lock-open';
-import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
 import type { ReportProgress } from '@/core/progress';
 import { Notice } from '@/design/Notice';
 import { useI18n } from '@/i18n/useI18n';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { useServices } from '../common/useServices';
 import { TaskProgress } from './TaskProgress';
+import { UnmountSignal } from './UnmountSignal';
 import { useProgressTask } from './useProgressTask';
 import { useWaitUntilUnlocked } from './useWaitUntilUnlocked';
-import { useWaitUntilUnmounted } from './useWaitUntilUnmounted';
 
 interface ShareFileSheetProps {
   isVisible: boolean;
@@ -40,7 +39,7 @@ export function ShareFileSheet({
   const { fileExchange } = useServices();
   const { state, start, reset } = useProgressTask();
   const waitUntilUnlocked = useWaitUntilUnlocked();
-  const { viewRef: contentRef, waitUntilUnmounted } = useWaitUntilUnmounted();
+  const contentUnmountRef = useRef(Promise.resolve());
   const [isSharing, setIsSharing] = useState(false);
 
   async function writeAndShare(reportProgress: ReportProgress): Promise<void> {
@@ -48,7 +47,7 @@ export function ShareFileSheet({
     // On iOS, closing a modal under the share sheet dismisses only the share sheet, and the empty
     // modal then blocks every touch. The content unmounts once the native modal is gone.
     setIsSharing(true);
-    await waitUntilUnmounted();
+    await contentUnmountRef.current;
     // The share sheet would open above the lock screen and hand the logbook to anyone.
     await waitUntilUnlocked();
     await reportProgress(1);
@@ -71,17 +70,16 @@ export function ShareFileSheet({
         onClose();
       }}
     >
-      <View ref={contentRef}>
-        {state.status === 'idle' && (
-          <Notice tone="neutral" icon={LockOpen} message={t('backup.unencryptedNote')} />
-        )}
-        {state.status === 'running' && (
-          <TaskProgress label={progressLabel} fraction={state.fraction ?? 0} />
-        )}
-        {state.status === 'failed' && (
-          <Notice tone="error" message={describeError?.(state.error) ?? t('backup.writeFailed')} />
-        )}
-      </View>
+      <UnmountSignal promiseRef={contentUnmountRef} />
+      {state.status === 'idle' && (
+        <Notice tone="neutral" icon={LockOpen} message={t('backup.unencryptedNote')} />
+      )}
+      {state.status === 'running' && (
+        <TaskProgress label={progressLabel} fraction={state.fraction ?? 0} />
+      )}
+      {state.status === 'failed' && (
+        <Notice tone="error" message={describeError?.(state.error) ?? t('backup.writeFailed')} />
+      )}
     </ConfirmSheet>
   );
 }
