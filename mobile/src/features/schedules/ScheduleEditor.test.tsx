@@ -6,6 +6,7 @@ import {
   pressControl,
   renderApp,
 } from '@cadra/dev/testing/renderApp';
+import { storeSchedule } from '@cadra/dev/testing/storeSchedule';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { sql } from 'drizzle-orm';
 import { toInstant } from '@/core/calendar';
@@ -274,3 +275,19 @@ test.each(['/schedules/unknown', '/schedules/new'])('%s is not found', async (ur
   await renderApp({ url });
   expect(await screen.findByText('Nothing here')).toBeOnTheScreen();
 });
+
+test.each([
+  ['running', {}, 1],
+  ['paused', { active: false }, 0],
+  ['ended', { startDate: '2027-01-04', endDate: '2027-01-10' }, 0],
+])(
+  'a new schedule beside a %s one lists it only if it runs',
+  async (_, overrides, expectedCount) => {
+    await renderApp({
+      url: '/schedules/new?compoundId=compound',
+      prepare: (database) => storeSchedule(database, overrides),
+    });
+    await screen.findByRole('button', { name: 'Save schedule' });
+    expect(screen.queryAllByText(/^2\.5\smg · Mondays · 08:00$/)).toHaveLength(expectedCount);
+  },
+);

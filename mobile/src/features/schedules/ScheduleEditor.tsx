@@ -19,6 +19,7 @@ import { useEditor } from '../common/forms/useEditor';
 import { useLogbookMutation } from '../common/useLogbookMutation';
 import { useServices } from '../common/useServices';
 import { useRequestReminderPermission } from '../reminders/useReminderPermission';
+import { OtherSchedulesNotice } from './OtherSchedulesNotice';
 import { PastDosesSheet } from './PastDosesSheet';
 import { RecurrenceCard } from './RecurrenceCard';
 import { ScheduleEndCard } from './ScheduleEndCard';
@@ -108,6 +109,7 @@ export function ScheduleEditor({ compound, details }: ScheduleEditorProps): Reac
           : undefined
       }
     >
+      {details === null && <OtherSchedulesNotice compoundId={compound.id} />}
       <RecurrenceCard
         unit={compound.unit}
         hasSteps={input.steps.length > 0}

@@ -1044,6 +1044,7 @@ export const de: Catalog = {
         'Die heutige Dosis um %{time} liegt schon zurück. Du kannst sie unter „Heute“ eintragen oder auslassen.',
       newStep: 'Neue Stufe',
     },
+    alsoScheduled: 'Zusätzlich zu dem, was schon geplant ist',
     pastDoses: {
       title: 'Läuft dieser Plan schon?',
       message:

@@ -1040,6 +1040,7 @@ export const es: Catalog = {
         'La hora de la dosis de hoy (%{time}) ya pasó. Puedes registrarla u omitirla en Hoy.',
       newStep: 'Nueva etapa',
     },
+    alsoScheduled: 'Se suma a lo que ya está programado',
     pastDoses: {
       title: '¿Ya sigues esta pauta?',
       message:

@@ -1048,6 +1048,7 @@ export const fr: Catalog = {
         'L’heure de la dose du jour (%{time}) est passée. Vous pouvez la noter ou la sauter dans Aujourd’hui.',
       newStep: 'Nouveau palier',
     },
+    alsoScheduled: 'S’ajoute à ce qui est déjà prévu',
     pastDoses: {
       title: 'Vous suivez déjà ce programme ?',
       message:

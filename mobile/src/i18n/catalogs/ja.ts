@@ -1000,6 +1000,7 @@ export const ja: Catalog = {
       passedToday: '今日の%{time}の予定は過ぎています。「今日」で記録またはスキップできます。',
       newStep: '新しいステップ',
     },
+    alsoScheduled: '既存のスケジュールに追加されます',
     pastDoses: {
       title: 'すでにこのスケジュールで投与中ですか？',
       message:

@@ -987,6 +987,7 @@ export const ko: Catalog = {
       passedToday: '오늘 %{time} 투여는 시간이 지났어요. 오늘 탭에서 기록하거나 건너뛸 수 있어요.',
       newStep: '새 단계',
     },
+    alsoScheduled: '기존 일정에 더해져요',
     pastDoses: {
       title: '이미 이 일정대로 투여 중인가요?',
       message:

@@ -1029,6 +1029,7 @@ export const ptBR: Catalog = {
         'O horário da dose de hoje (%{time}) já passou. Você pode registrá-la ou pulá-la em Hoje.',
       newStep: 'Nova etapa',
     },
+    alsoScheduled: 'Soma-se ao que já está programado',
     pastDoses: {
       title: 'Já segue este cronograma?',
       message:

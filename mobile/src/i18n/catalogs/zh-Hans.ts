@@ -960,6 +960,7 @@ export const zhHans: Catalog = {
       passedToday: '今天%{time}的用药时间已过，可在“今天”中记录或跳过。',
       newStep: '新阶段',
     },
+    alsoScheduled: '将与现有计划同时生效',
     pastDoses: {
       title: '已经在按此计划用药了吗？',
       message:

@@ -52,6 +52,7 @@ export const schedules = {
     passedToday: 'Today’s %{time} dose has passed. You can log or skip it on Today.',
     newStep: 'New step',
   },
+  alsoScheduled: 'In addition to what is already scheduled',
   pastDoses: {
     title: 'Already on this schedule?',
     message:
