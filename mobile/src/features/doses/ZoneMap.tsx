@@ -6,6 +6,7 @@ import { BodyMap } from '@/design/bodyMap/BodyMap';
 import { Column, Row } from '@/design/Layout';
 import { SegmentedControl } from '@/design/SegmentedControl';
 import { Text } from '@/design/Text';
+import { spacing } from '@/design/tokens';
 import { useIsLargeText } from '@/design/useIsLargeText';
 import { useI18n } from '@/i18n/useI18n';
 
@@ -70,7 +71,7 @@ function useBodyView(focusedZone: SiteZone | null): [BodyView, (view: BodyView) 
 
 const styles = StyleSheet.create({
   // Has room for a two-line title, so that the map does not move under the finger when it changes.
-  heading: { minHeight: 62, marginTop: -6, marginBottom: -10, alignContent: 'center' },
+  heading: { minHeight: 62, marginTop: -6, marginBottom: -spacing.xs, alignContent: 'center' },
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
   fullWidth: { flexBasis: '100%' },
   title: { lineHeight: 22 },

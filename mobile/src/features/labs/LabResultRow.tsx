@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { calculateDisplayedLabChange } from '@/core/labTrend';
 import type { LabListItem } from '@/db/labResults';
 import { ItemRow, type ItemRowProps } from '@/design/ItemRow';
-import { Column, Row } from '@/design/Layout';
+import { Row } from '@/design/Layout';
 import { Pill } from '@/design/Pill';
 import { Text } from '@/design/Text';
+import { spacing } from '@/design/tokens';
 import { useIsLargeText } from '@/design/useIsLargeText';
 import { useI18n } from '@/i18n/useI18n';
 import { useHasPro } from '../common/useProAccess';
@@ -54,5 +55,7 @@ export function LabResultRow({ result, previousResult, ...row }: LabResultRowPro
 const styles = StyleSheet.create({
   result: { maxWidth: '55%' },
   // The minimum width lines the pills up in a column.
-  value: { minWidth: 52, flexShrink: 1 },
+  value: { minWidth: 52, flexShrink: 1, alignItems: 'flex-end' },
+  stackedResult: { flexDirection: 'row-reverse', flexShrink: 1 },
+  inlineValue: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
 });

@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { ShownDose } from '@/db/todayOverview';
 import { Icon } from '@/design/Icon';
 import { Column, Row } from '@/design/Layout';
@@ -8,6 +8,7 @@ import { Text } from '@/design/Text';
 import { createThemedStyles } from '@/design/theme';
 import { MIN_TARGET_SIZE, radius, spacing } from '@/design/tokens';
 import { Touchable } from '@/design/Touchable';
+import { useIsLargeText } from '@/design/useIsLargeText';
 import { useI18n } from '@/i18n/useI18n';
 import { CompoundIcon } from '../common/CompoundIcon';
 import type { DoseActions } from './useDoseActions';
@@ -20,9 +21,14 @@ interface OpenDoseRowProps {
   isInDayList?: boolean;
 }
 
+/** In a narrower window, the icon and the two buttons would leave the text a word per line. */
+const MIN_WIDTH_FOR_ICON = 375;
+
 export function OpenDoseRow({ dose, actions, isInDayList }: OpenDoseRowProps): ReactElement {
   const { t } = useI18n();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const hasRoomForIcon = useWindowDimensions().width >= MIN_WIDTH_FOR_ICON && !isLargeText;
   const texts = useDoseTexts(dose);
   const showsOverdue = texts.isOverdue && !isInDayList;
   const isTimeInOverdueLabel = showsOverdue && texts.dayOrTime === texts.time;
@@ -33,7 +39,7 @@ export function OpenDoseRow({ dose, actions, isInDayList }: OpenDoseRowProps): R
   return (
     <Row gap="none">
       <Touchable accessibilityLabel={texts.logLabel} onPress={openLogDose} style={styles.summary}>
-        <CompoundIcon compound={dose.compound} />
+        {hasRoomForIcon && <CompoundIcon compound={dose.compound} />}
         <Column gap="none" fill style={styles.texts}>
           <Text variant="bodyStrong">{texts.title}</Text>
           {showsOverdue && (
