@@ -36,16 +36,21 @@ export function LabResultRow({ result, previousResult, ...row }: LabResultRowPro
           : t('labs.labelWithChange', { result: label, change: formatChange(change) })
       }
       badge={
-        <Row gap="sm" justify="flex-end" wrap style={!isLargeText && styles.result}>
+        <Row
+          gap="sm"
+          justify="flex-end"
+          wrap
+          style={isLargeText ? styles.stackedResult : styles.result}
+        >
           {change !== null && <Pill tone="neutral" label={formatChange(change)} />}
-          <Column gap="none" align="flex-end" style={styles.value}>
+          <View style={isLargeText ? styles.inlineValue : styles.value}>
             <Text variant="bodyStrong">{formatNumber(result.value)}</Text>
             {result.unit !== '' && (
               <Text variant="caption" color="secondaryText" align="right">
                 {result.unit}
               </Text>
             )}
-          </Column>
+          </View>
         </Row>
       }
     />

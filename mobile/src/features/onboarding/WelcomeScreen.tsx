@@ -5,16 +5,16 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toRecordedDateTime } from '@/core/calendar';
 import { BrandMark } from '@/design/BrandMark';
 import { Button } from '@/design/Button';
 import { IconTile } from '@/design/IconTile';
 import { Column, Row } from '@/design/Layout';
-import { Text } from '@/design/Text';
+import { MaxFontScaleContext, Text } from '@/design/Text';
 import { createThemedStyles, useTheme } from '@/design/theme';
-import { spacing } from '@/design/tokens';
+import { MAX_PINNED_FONT_SCALE, spacing } from '@/design/tokens';
 import { useI18n } from '@/i18n/useI18n';
 import { useUpdateSettings } from '../common/useLogbookMutation';
 import { useSettings } from '../common/useSettings';
@@ -27,6 +27,9 @@ const DISCLAIMER_POINTS = [
   { key: 'privacy', icon: ShieldCheck },
 ] as const;
 
+/** On a shorter screen the drawing would push part of the disclaimer out of view. */
+const MIN_HEIGHT_FOR_DRAWING = 700;
+
 /** The disclaimer. The stored settings decide the step, so a relaunch resumes where it stopped. */
 export function WelcomeScreen(): ReactElement {
   const { t } = useI18n();
@@ -34,6 +37,8 @@ export function WelcomeScreen(): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const { height, fontScale } = useWindowDimensions();
+  const hasRoomForDrawing = height >= MIN_HEIGHT_FOR_DRAWING * fontScale;
   const { disclaimerAcceptedAt } = useSettings();
   const updateSettings = useUpdateSettings();
   if (disclaimerAcceptedAt !== null) return <Redirect href="/welcome/protocol" />;
@@ -46,7 +51,7 @@ export function WelcomeScreen(): ReactElement {
     >
       {isFocused && <StatusBar style="light" />}
       <ScrollView focusable bounces={false} contentContainerStyle={styles.content}>
-        <Column gap="xs" align="center" style={styles.hero}>
+        <Column gap="xs" align="center" justify="center" style={styles.hero}>
           <Row gap="sm">
             <BrandMark size={36} color={colors.onGradient} />
             <Text variant="screenTitle" color="onGradient">
@@ -56,11 +61,13 @@ export function WelcomeScreen(): ReactElement {
           <Text variant="label" color="onGradient" align="center">
             {t('onboarding.tagline')}
           </Text>
-          <View style={styles.drawing}>
-            <View style={StyleSheet.absoluteFill}>
-              <WelcomeDrawing />
+          {hasRoomForDrawing && (
+            <View style={styles.drawing}>
+              <View style={StyleSheet.absoluteFill}>
+                <WelcomeDrawing />
+              </View>
             </View>
-          </View>
+          )}
         </Column>
         <Column gap="lg" style={styles.disclaimer}>
           <Text variant="headline" role="heading">
@@ -80,11 +87,13 @@ export function WelcomeScreen(): ReactElement {
         </Column>
       </ScrollView>
       <Column style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
-        <Button
-          label={t('onboarding.disclaimer.accept')}
-          onPress={() => updateSettings({ disclaimerAcceptedAt: toRecordedDateTime(new Date()) })}
-        />
-        <RestoreLink />
+        <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>
+          <Button
+            label={t('onboarding.disclaimer.accept')}
+            onPress={() => updateSettings({ disclaimerAcceptedAt: toRecordedDateTime(new Date()) })}
+          />
+          <RestoreLink />
+        </MaxFontScaleContext>
       </Column>
     </LinearGradient>
   );
