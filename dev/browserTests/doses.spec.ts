@@ -1,5 +1,10 @@
-import { expect, test } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 import { getButton, openApp } from './openApp';
+
+async function tapInPlace(page: Page): Promise<void> {
+  await page.mouse.down();
+  await page.mouse.up();
+}
 
 test('a tap on a recently used zone shows the warning without scrolling', async ({ page }) => {
   await openApp(page, '/doses/new?scenario=glp1');
@@ -23,10 +28,18 @@ test('a new vial shows the reconstitution and appears on its compound', async ({
 
 test('a double tap on a compound’s Log dose does not also save the dose', async ({ page }) => {
   await openApp(page, '/compounds/tirzepatide?scenario=glp1');
-  await getButton(page, 'Log dose').click();
-  await getButton(page, 'Back').click();
+  await getButton(page, 'Log dose').hover();
+  await page.clock.pauseAt(new Date('2027-01-11T09:50:00-06:00'));
 
-  await getButton(page, 'Log dose').dblclick({ delay: 40 });
-  await getButton(page, 'Save dose').click({ trial: true });
+  // The clock moves only as far as the form needs to render, however slow the machine is.
+  await tapInPlace(page);
+  await expect(async () => {
+    await page.clock.runFor(10);
+    expect(await getButton(page, 'Save dose').isVisible()).toBe(true);
+  }).toPass({ intervals: [250] });
+  await tapInPlace(page);
+  await page.clock.runFor(1_000);
+
+  await expect(getButton(page, 'Save dose')).toBeVisible();
   await expect(page.getByText('Tirzepatide logged')).toBeHidden();
 });

@@ -25,7 +25,7 @@ test('a tap on the lab trend reads a result', async ({ page }) => {
 
 test('a blood draw is entered by searching for each marker', async ({ page }) => {
   async function enterResult(searchText: string, markerName: string, value: string): Promise<void> {
-    await page.getByLabel('Marker', { exact: true }).click();
+    await getButton(page, /^Marker, /).click();
     await page.getByPlaceholder('Search markers').fill(searchText);
     await page.getByText(markerName, { exact: true }).click();
     await page.getByLabel('Value').fill(value);
