@@ -95,3 +95,14 @@ test('a failed save keeps the form and says so', async () => {
   expect(screen.getByText(/couldn’t be saved/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Slept well');
 });
+
+test('a failed Undo can be tried again', async () => {
+  jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+  const { database } = await renderApp({ url, prepare: storeCheckIn });
+  await pressControl('Delete check-in');
+  database.run(sql`PRAGMA query_only = ON`);
+  await pressControl('Undo');
+  database.run(sql`PRAGMA query_only = OFF`);
+  await pressControl('Undo');
+  expect(listStoredCheckIns(database)).toEqual([buildCheckIn()]);
+});

@@ -47,20 +47,28 @@ export function useLogbookMutation(): Mutate {
   function confirmWrite(undoWrite: ReturnType<Write>, confirmation: Confirmation): void {
     const { message, entryDate, onUndoExpired } = confirmation;
     const isEntryHidden = entryDate && historyStartDate && entryDate < historyStartDate;
-    const undoState = { isUndone: false };
+    const undoState = { isUndone: false, attemptCount: 0 };
+
+    function showUndoToast(toast: { message: string; isError?: boolean }): void {
+      const { attemptCount } = undoState;
+      showToast({
+        ...toast,
+        onUndo: undoWrite ? undo : undefined,
+        // A toast that closes because Undo was pressed has not expired.
+        onClosed: () => attemptCount === undoState.attemptCount && onUndoExpired?.(),
+      });
+    }
 
     function undo(): void {
-      if (!undoWrite || undoState.isUndone || !commitWrite(undoWrite)) return;
-      undoState.isUndone = true;
-      showToast({ message: t('common.undone') });
+      if (!undoWrite || undoState.isUndone) return;
+      undoState.attemptCount += 1;
+      undoState.isUndone = commitWrite(undoWrite) !== null;
+      if (undoState.isUndone) showToast({ message: t('common.undone') });
+      else showUndoToast({ message: t('common.errors.saveFailed'), isError: true });
     }
 
     playSaveHaptic().catch(logError);
-    showToast({
-      message: isEntryHidden ? t('common.olderEntries.savedMessage') : message,
-      onUndo: undoWrite ? undo : undefined,
-      onClosed: () => !undoState.isUndone && onUndoExpired?.(),
-    });
+    showUndoToast({ message: isEntryHidden ? t('common.olderEntries.savedMessage') : message });
   }
 
   return (write, confirmation) => {
