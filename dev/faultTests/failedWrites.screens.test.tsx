@@ -1,9 +1,9 @@
 import { sql } from 'drizzle-orm';
 import { screen } from 'expo-router/testing-library';
-import { replaceLogbook } from '@/db/replaceLogbook';
 import { dumpDatabase } from '../testing/logbookSamples';
 import { advanceTime, fillField, pressControl, renderApp } from '../testing/renderApp';
 import { INITIAL_TABLES } from './writeCases';
+import { fillLogbook } from '../testing/fillLogbook';
 
 const FAILURE_MESSAGE = /couldn’t be saved, so nothing changed/;
 const DOUBLE_TAP_TIMEOUT_MS = 1_000;
@@ -14,7 +14,11 @@ const CASES = [
   { url: '/compounds/compound/edit', control: 'Save compound', prepare: typeNote },
   { url: '/compounds/unused', control: 'Delete compound' },
   { url: '/compounds/archived', control: 'Restore compound' },
-  { url: '/schedules/schedule', control: 'Save schedule', prepare: () => fillField('First amount', '4') },
+  {
+    url: '/schedules/schedule',
+    control: 'Save schedule',
+    prepare: () => fillField('First amount', '4'),
+  },
   { url: '/schedules/schedule', control: 'Delete schedule' },
   { url: '/doses/new?compoundId=compound', control: 'Save dose' },
   { url: '/doses/dose', control: 'Save dose', prepare: typeNote },
@@ -56,7 +60,7 @@ async function pressWithFailingDatabase({ url, control, role, prepare }) {
     url,
     now: '2027-02-03T09:00:00',
     isPro: true,
-    prepare: (database) => replaceLogbook(database, INITIAL_TABLES, { protocolType: 'glp1' }),
+    prepare: (database) => fillLogbook(database, INITIAL_TABLES, { protocolType: 'glp1' }),
   });
   await prepare?.();
   const initialRows = dumpDatabase(database);

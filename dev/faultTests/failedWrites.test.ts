@@ -1,8 +1,8 @@
 import { runTransaction } from '@/db/database';
-import { replaceLogbook } from '@/db/replaceLogbook';
 import { createObservedDatabase } from '../testing/createObservedDatabase';
 import { dumpDatabase } from '../testing/logbookSamples';
 import { INITIAL_TABLES, STANDALONE_WRITES, UNDOABLE_WRITES } from './writeCases';
+import { fillLogbook } from '../testing/fillLogbook';
 
 let observed;
 let database;
@@ -10,7 +10,7 @@ let database;
 beforeEach(async () => {
   observed = await createObservedDatabase();
   database = observed.database;
-  replaceLogbook(database, INITIAL_TABLES, { protocolType: 'glp1' });
+  fillLogbook(database, INITIAL_TABLES, { protocolType: 'glp1' });
 });
 
 /** Without row order, which undoing a deletion changes. */

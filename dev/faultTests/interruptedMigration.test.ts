@@ -3,9 +3,9 @@ import os from 'node:os';
 import path from 'node:path';
 import { migrateDatabase } from '@/db/migrateDatabase';
 import bundledMigrations from '@/db/migrations/migrations';
-import { replaceLogbook } from '@/db/replaceLogbook';
 import { createObservedDatabase } from '../testing/createObservedDatabase';
 import { buildLogbookTables, dumpDatabase } from '../testing/logbookSamples';
+import { fillLogbook } from '../testing/fillLogbook';
 
 /** Changes rows, and rebuilds a parent table in the way that drizzle-kit does. */
 const STATEMENTS = [
@@ -62,7 +62,7 @@ beforeEach(async () => {
   observed.connection.pragma('journal_mode = WAL');
   // A small cache makes SQLite write uncommitted pages to the file, as a large migration would.
   observed.connection.pragma('cache_size = 1');
-  replaceLogbook(observed.database, buildLogbookTables(), { protocolType: 'glp1' });
+  fillLogbook(observed.database, buildLogbookTables(), { protocolType: 'glp1' });
   initialState = readState(observed);
 });
 

@@ -1,9 +1,9 @@
 import { toLocalDate } from '@/core/calendar';
-import { replaceLogbook } from '@/db/replaceLogbook';
 import { generateTables } from '../benchmark/generateTables';
 import { HOT_PATHS } from '../benchmark/hotPaths';
 import { createObservedDatabase } from '../testing/createObservedDatabase';
 import { createLogbookServices } from '../testing/logbookSamples';
+import { fillLogbook } from '../testing/fillLogbook';
 
 const DAY_COUNT = 120;
 const SEED = 1;
@@ -23,7 +23,7 @@ beforeAll(async () => {
   const tables = generateTables(DAY_COUNT, today, SEED);
   observed = await createObservedDatabase();
   const { database } = observed;
-  replaceLogbook(database, tables, { protocolType: 'trt' });
+  fillLogbook(database, tables, { protocolType: 'trt' });
   logbook = {
     ...(await createLogbookServices()),
     database,

@@ -1,6 +1,6 @@
 import { toLocalDate, toRecordedDateTime } from '@/core/calendar';
 import { runTransaction, type Database } from '@/db/database';
-import { deleteLogbookRows } from '@/db/replaceLogbook';
+import { deleteLogbookRows } from '@/db/deleteLogbook';
 import { insertRows } from '@/db/rows';
 import * as schema from '@/db/schema';
 import { updateSettings } from '@/db/settings';

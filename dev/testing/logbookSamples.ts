@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import type { LogbookTables } from '@/core/logbook';
 import type { Database } from '@/db/database';
-import { replaceLogbook } from '@/db/replaceLogbook';
 import { createFakeFileExchange } from '../fakes/createFakeFileExchange';
 import { createFakeFlagStore } from '../fakes/createFakeFlagStore';
 import { createFakeNotifications } from '../fakes/createFakeNotifications';
@@ -19,6 +18,7 @@ import {
   buildWeightEntry,
 } from './builders';
 import { createTestDatabase } from './createTestDatabase';
+import { fillLogbook } from './fillLogbook';
 
 /** The fakes that hold a logbook. Unlike `createFakeServices`, they load without React Native. */
 export type LogbookServices = Pick<
@@ -63,7 +63,7 @@ export function buildLogbookTables(overrides?: Partial<LogbookTables>): LogbookT
 
 /** Stores `tables`, and a file for each photo that holds `photo of <id>`. */
 export function storeLogbook({ database, photos }: LogbookServices, tables: LogbookTables): void {
-  replaceLogbook(database, tables, {
+  fillLogbook(database, tables, {
     disclaimerAcceptedAt: '2027-01-01T09:00:00+01:00',
     protocolType: 'glp1',
   });

@@ -113,3 +113,13 @@ test('a kill right after the commit finds the new rows and their photos', async 
   const contents = rows.progress_photos.map((row) => Buffer.from(files.get(row.file_path)));
   expect(contents.map(String)).toEqual(['photo of first', 'photo of second']);
 });
+
+test('a restore succeeds after a cancelled one', async () => {
+  async function cancelAtEnd(fraction) {
+    if (fraction === 1) throw new Error('Cancelled');
+  }
+  const backup = await inspectBackup(openMemoryFile(backupBytes), ignoreProgress);
+  await expect(restoreBackup(services, backup, RESTORE_DATE, cancelAtEnd)).rejects.toThrow();
+  await restoreBackupBytes(services, backupBytes);
+  expect(readState().rows.compounds).toMatchObject([{ name: 'From the backup' }]);
+});

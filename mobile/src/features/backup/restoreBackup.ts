@@ -2,8 +2,8 @@ import { getRestoredSettings } from '@/core/backupFormat';
 import type { LocalDate } from '@/core/calendar';
 import { createProgressCounter, splitProgress, type ReportProgress } from '@/core/progress';
 import { listUnreferencedFileNames } from '@/db/progressPhotos';
-import { replaceLogbook } from '@/db/replaceLogbook';
 import { readSettings } from '@/db/settings';
+import { replaceLogbook } from '@/db/replaceLogbook';
 import { withFile } from '@/features/archive/fileChunks';
 import type { Services } from '@/services/Services';
 import { sumByteCounts, type ValidBackup } from './inspectBackup';
@@ -48,7 +48,6 @@ export async function restoreBackup(
       });
     }
 
-    await progress.rows(0.5);
     const tables = {
       ...document.tables,
       schedules: document.tables.schedules.map((row) => ({ ...row, trackingStartDate: today })),
@@ -57,7 +56,8 @@ export async function restoreBackup(
         filePath: copiedNames.get(row.filePath) ?? row.filePath,
       })),
     };
-    replaceLogbook(database, tables, getRestoredSettings(document, readSettings(database)));
+    const getSettings = () => getRestoredSettings(document, readSettings(database));
+    await replaceLogbook(database, tables, getSettings, progress.rows);
   } catch (error) {
     copiedNames.forEach((fileName) => photos.deleteFile(fileName));
     throw error;

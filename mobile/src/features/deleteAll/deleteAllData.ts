@@ -1,4 +1,4 @@
-import { deleteLogbook, purgeDeletedContent } from '@/db/replaceLogbook';
+import { deleteLogbook, purgeDeletedContent } from '@/db/deleteLogbook';
 import type { Services } from '@/services/Services';
 
 /**
