@@ -1,4 +1,11 @@
-import { addDays, getRecordedDate, toLocalDate, type DateRange, type LocalDate } from './calendar';
+import {
+  addDays,
+  getRangeEndingOn,
+  getRecordedDate,
+  toLocalDate,
+  type DateRange,
+  type LocalDate,
+} from './calendar';
 import type { DoseLog, DoseStatus, Schedule } from './model';
 import { listOccurrences } from './occurrences';
 
@@ -21,8 +28,7 @@ interface DatedOutcome {
 }
 
 export function getAdherenceRange(now: Date): DateRange {
-  const today = toLocalDate(now);
-  return { fromDate: addDays(today, 1 - ADHERENCE_DAY_COUNT), toDate: today };
+  return getRangeEndingOn(toLocalDate(now), ADHERENCE_DAY_COUNT);
 }
 
 /** `schedules` are those that count: a paused one has no record of when it last ran. */

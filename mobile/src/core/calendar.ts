@@ -41,6 +41,11 @@ export function countDaysBetween(fromDate: LocalDate, toDate: LocalDate): number
   return toEpochDay(toDate) - toEpochDay(fromDate);
 }
 
+/** The `dayCount` days up to and including `toDate`. */
+export function getRangeEndingOn(toDate: LocalDate, dayCount: number): DateRange {
+  return { fromDate: addDays(toDate, 1 - dayCount), toDate };
+}
+
 /** Returns 0 (Sunday) to 6. */
 export function getWeekday(date: LocalDate): number {
   return (((toEpochDay(date) + EPOCH_WEEKDAY) % DAYS_PER_WEEK) + DAYS_PER_WEEK) % DAYS_PER_WEEK;

@@ -1,5 +1,6 @@
 import {
   addDays,
+  getRangeEndingOn,
   MILLISECONDS_PER_HOUR,
   toInstant,
   toLocalDate,
@@ -49,8 +50,7 @@ export function isOverdue({ dueAt }: Occurrence, now: Date): boolean {
 }
 
 export function getOverdueRange(now: Date): DateRange {
-  const today = toLocalDate(now);
-  return { fromDate: addDays(today, 1 - OVERDUE_DAY_COUNT), toDate: today };
+  return getRangeEndingOn(toLocalDate(now), OVERDUE_DAY_COUNT);
 }
 
 /** The earliest date that can be due on `today`. An interval over 30 days extends the window. */

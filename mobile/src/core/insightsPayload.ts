@@ -1,4 +1,10 @@
-import { addDays, countDaysBetween, getRecordedDate, type LocalDate } from './calendar';
+import {
+  countDaysBetween,
+  getRangeEndingOn,
+  getRecordedDate,
+  type DateRange,
+  type LocalDate,
+} from './calendar';
 import { getUnitKey } from './insightPlaceholders';
 import { INSIGHTS_DAY_COUNT, type InsightsLab, type InsightsSeries } from './insightsContract';
 import { findMarkerKey, listMarkerUnits, normalizeMarker } from './labMarkers';
@@ -23,8 +29,8 @@ export interface InsightsPayload {
   periodEnd: LocalDate;
 }
 
-export function getInsightsPeriodStart(today: LocalDate): LocalDate {
-  return addDays(today, 1 - INSIGHTS_DAY_COUNT);
+export function getInsightsPeriod(today: LocalDate): DateRange {
+  return getRangeEndingOn(today, INSIGHTS_DAY_COUNT);
 }
 
 /** Replaces dates with day offsets, and everything that the user typed with keys. */
@@ -85,5 +91,5 @@ export function buildInsightsPayload(
     })),
     labs: records.labs.map(toLab),
   };
-  return { series, namesByKey, periodStart: getInsightsPeriodStart(today), periodEnd: today };
+  return { series, namesByKey, periodStart: getInsightsPeriod(today).fromDate, periodEnd: today };
 }

@@ -1,4 +1,4 @@
-import { addDays, type LocalDate } from './calendar';
+import { getRangeEndingOn, type LocalDate } from './calendar';
 import type { Settings } from './model';
 
 export const FREE_HISTORY_DAY_COUNT = 30;
@@ -13,5 +13,5 @@ export function hasProAccess(
 
 /** The first date that lists and charts show, or `null` when history is unlimited. */
 export function getHistoryStartDate(hasPro: boolean, today: LocalDate): LocalDate | null {
-  return hasPro ? null : addDays(today, 1 - FREE_HISTORY_DAY_COUNT);
+  return hasPro ? null : getRangeEndingOn(today, FREE_HISTORY_DAY_COUNT).fromDate;
 }

@@ -1,4 +1,10 @@
-import { addDays, type DateRange, type LocalDate, type RecordedDateTime } from './calendar';
+import {
+  addDays,
+  getRangeEndingOn,
+  type DateRange,
+  type LocalDate,
+  type RecordedDateTime,
+} from './calendar';
 import { countRangeDays } from './chartSeries';
 import type { DoseLog } from './model';
 import { FREE_HISTORY_DAY_COUNT } from './proAccess';
@@ -33,10 +39,6 @@ const PERIOD_DAY_COUNTS = { month: FREE_HISTORY_DAY_COUNT, quarter: 90, year: 36
 
 /** A day's normal fluctuation stays small on an axis of at least this span. */
 export const MIN_WEIGHT_AXIS_SPAN_KG = 1.5;
-
-function getRangeEndingOn(toDate: LocalDate, dayCount: number): DateRange {
-  return { fromDate: addDays(toDate, 1 - dayCount), toDate };
-}
 
 export function getLatestMonthRange(today: LocalDate): DateRange {
   return getRangeEndingOn(today, PERIOD_DAY_COUNTS.month);

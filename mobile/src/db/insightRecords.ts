@@ -1,15 +1,14 @@
-import { and, desc, eq, gte, lt, type SQL } from 'drizzle-orm';
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
-import { addDays, type LocalDate } from '@/core/calendar';
+import { and, desc, eq } from 'drizzle-orm';
+import type { LocalDate } from '@/core/calendar';
 import { INSIGHTS_ENTRY_LIMITS } from '@/core/insightsContract';
-import { getInsightsPeriodStart, type InsightRecords } from '@/core/insightsPayload';
+import { getInsightsPeriod, type InsightRecords } from '@/core/insightsPayload';
+import { isInRange } from './conditions';
 import type { Database } from './database';
 import { checkIns, compounds, doseLogs, labResults, weightEntries } from './schema';
 
 /** Reads the 90 days up to `today`. A series past its limit keeps its newest entries. */
 export function readInsightRecords(database: Database, today: LocalDate): InsightRecords {
-  const isInPeriod = (column: SQLiteColumn): SQL | undefined =>
-    and(gte(column, getInsightsPeriodStart(today)), lt(column, addDays(today, 1)));
+  const period = getInsightsPeriod(today);
   const { compoundId, amount, takenAt } = doseLogs;
   const { name, templateKey } = compounds;
   const { day, energy, mood, sleep, libido, morningErection } = checkIns;
@@ -21,7 +20,7 @@ export function readInsightRecords(database: Database, today: LocalDate): Insigh
       .select({ compoundId, name, templateKey, amount, unit: doseLogs.unit, takenAt })
       .from(doseLogs)
       .innerJoin(compounds, eq(compounds.id, compoundId))
-      .where(and(isInPeriod(takenAt), eq(doseLogs.status, 'taken')))
+      .where(and(isInRange(takenAt, period), eq(doseLogs.status, 'taken')))
       .orderBy(desc(takenAt), desc(doseLogs.id))
       .limit(INSIGHTS_ENTRY_LIMITS.doses)
       .all()
@@ -29,13 +28,13 @@ export function readInsightRecords(database: Database, today: LocalDate): Insigh
     checkIns: database
       .select({ day, energy, mood, sleep, libido, morningErection })
       .from(checkIns)
-      .where(isInPeriod(day))
+      .where(isInRange(day, period))
       .orderBy(day)
       .all(),
     weights: database
       .select({ measuredAt, kg })
       .from(weightEntries)
-      .where(isInPeriod(measuredAt))
+      .where(isInRange(measuredAt, period))
       .orderBy(desc(measuredAt), desc(weightEntries.id))
       .limit(INSIGHTS_ENTRY_LIMITS.weights)
       .all()
@@ -43,7 +42,7 @@ export function readInsightRecords(database: Database, today: LocalDate): Insigh
     labs: database
       .select({ marker, value, unit: labResults.unit, drawnOn })
       .from(labResults)
-      .where(isInPeriod(drawnOn))
+      .where(isInRange(drawnOn, period))
       .orderBy(desc(drawnOn), desc(labResults.id))
       .limit(INSIGHTS_ENTRY_LIMITS.labs)
       .all()

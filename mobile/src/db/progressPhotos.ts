@@ -1,6 +1,7 @@
-import { and, asc, desc, eq, gt, gte, lt, lte, sql } from 'drizzle-orm';
-import { addDays, getRecordedDate, type RecordedDateTime } from '@/core/calendar';
+import { and, asc, desc, eq, gt, lte, sql } from 'drizzle-orm';
+import { getRecordedDate, type RecordedDateTime } from '@/core/calendar';
 import type { Compound, DoseLog, ProgressPhoto, WeightEntry } from '@/core/model';
+import { isInRange } from './conditions';
 import type { Database } from './database';
 import { findRow } from './rows';
 import { compounds, doseLogs, progressPhotos, weightEntries } from './schema';
@@ -84,8 +85,7 @@ function listDosesOfDay(database: Database, takenAt: RecordedDateTime): PhotoDos
     .innerJoin(compounds, eq(compounds.id, doseLogs.compoundId))
     .where(
       and(
-        gte(doseLogs.takenAt, date),
-        lt(doseLogs.takenAt, addDays(date, 1)),
+        isInRange(doseLogs.takenAt, { fromDate: date, toDate: date }),
         eq(doseLogs.status, 'taken'),
       ),
     )

@@ -1,9 +1,10 @@
-import { and, count, desc, eq, gte, isNotNull, lt, ne, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, isNotNull, ne, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
-import { addDays, toEpochDay, type DateRange } from '@/core/calendar';
+import { toEpochDay, type DateRange } from '@/core/calendar';
 import { getBucketDayCount, MAX_CHART_POINT_COUNT } from '@/core/chartSeries';
 import type { Compound } from '@/core/model';
 import type { DoseMarker, WeightSample, WeightSummary } from '@/core/weightChart';
+import { isInRange } from './conditions';
 import type { Database } from './database';
 import { compounds, doseLogs, weightEntries } from './schema';
 
@@ -19,10 +20,6 @@ const UNIX_EPOCH_JULIAN_DAY = 2_440_587.5;
 const { measuredAt, kg, id } = weightEntries;
 const firstMeasuredAt = sql<string>`min(${measuredAt})`;
 const lastMeasuredAt = sql<string>`max(${measuredAt})`;
-
-function isInRange(dateTime: SQLiteColumn, { fromDate, toDate }: DateRange): SQL | undefined {
-  return and(gte(dateTime, fromDate), lt(dateTime, addDays(toDate, 1)));
-}
 
 /** `dateTimeToChartDay` in SQL: the offset is cut off, which leaves the wall-clock time. */
 function toChartDay(dateTime: SQLiteColumn): SQL {

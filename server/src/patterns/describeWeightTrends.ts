@@ -1,4 +1,5 @@
 import { linearRegression } from 'simple-statistics';
+import { DAYS_PER_WEEK } from '../../../mobile/src/core/calendar';
 import { COMPOUND_TEMPLATES, TEMPLATE_KEYS } from '../../../mobile/src/core/compoundTemplates';
 import { INSIGHTS_MINIMUMS, type InsightsWeight } from '../../../mobile/src/core/insightsContract';
 import { sortByDay } from './collections';
@@ -6,7 +7,6 @@ import { isInLevel, type CompoundHistory } from './compoundHistory';
 import type { WeightTrendPattern } from './Pattern';
 
 const MAX_TREND_COUNT = 8;
-const DAYS_PER_WEEK = 7;
 
 /** One trend per dose level, or one for the whole period when no level has enough weights. */
 export function describeWeightTrends(

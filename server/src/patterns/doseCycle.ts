@@ -1,4 +1,5 @@
 import { combinations } from 'simple-statistics';
+import { DAYS_PER_WEEK } from '../../../mobile/src/core/calendar';
 import { listAdjacentPairs } from './collections';
 
 export interface DoseCycle {
@@ -11,7 +12,6 @@ export interface DoseCycle {
 
 /** A day belongs to the cycle when this many intervals reach it, so a missed dose adds none. */
 const MIN_CYCLE_COUNT = 4;
-const DAYS_PER_WEEK = 7;
 
 /** Returns `null` when there is no cycle: daily doses, or too few doses. */
 export function findDoseCycle(doseDays: number[]): DoseCycle | null {
