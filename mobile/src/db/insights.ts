@@ -1,15 +1,11 @@
-import { desc, sql } from 'drizzle-orm';
+import { desc } from 'drizzle-orm';
 import type { Insight } from '@/core/model';
 import type { Database, UndoWrite } from './database';
+import { isBeforeCursor, type Page } from './paging';
 import { deleteRow, saveRow } from './rows';
 import { insights } from './schema';
 
 export type InsightCursor = Pick<Insight, 'createdAt' | 'id'>;
-
-export interface InsightPage {
-  items: Insight[];
-  nextCursor: InsightCursor | null;
-}
 
 const INSIGHT_PAGE_SIZE = 10;
 
@@ -22,12 +18,15 @@ export function deleteInsight(database: Database, insightId: string): UndoWrite 
 }
 
 /** Newest first. `cursor` is the previous page's `nextCursor`, or `null` for the first page. */
-export function readInsightPage(database: Database, cursor: InsightCursor | null): InsightPage {
+export function readInsightPage(
+  database: Database,
+  cursor: InsightCursor | null,
+): Page<Insight, InsightCursor> {
   const { createdAt, id } = insights;
   const rows = database
     .select()
     .from(insights)
-    .where(cursor ? sql`(${createdAt}, ${id}) < (${cursor.createdAt}, ${cursor.id})` : undefined)
+    .where(cursor ? isBeforeCursor([createdAt, id], [cursor.createdAt, cursor.id]) : undefined)
     .orderBy(desc(createdAt), desc(id))
     .limit(INSIGHT_PAGE_SIZE + 1)
     .all();

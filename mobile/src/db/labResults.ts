@@ -4,6 +4,7 @@ import { normalizeMarker } from '@/core/labMarkers';
 import type { DatedLabMeasurement } from '@/core/labTrend';
 import type { LabResult } from '@/core/model';
 import type { Database, UndoWrite } from './database';
+import { isBeforeCursor, type Page } from './paging';
 import { deleteRow, findRow, saveRow } from './rows';
 import { labResults } from './schema';
 
@@ -17,11 +18,6 @@ export interface LabListItem {
   result: LabResult;
   /** The marker's previous result; `null` for its oldest on or after the history start date. */
   previousResult: LabResult | null;
-}
-
-export interface LabPage {
-  items: LabListItem[];
-  nextCursor: LabCursor | null;
 }
 
 interface LabRow {
@@ -120,11 +116,11 @@ export function readLabPage(
   database: Database,
   marker: string,
   { startDate, cursor }: { startDate: LocalDate | null; cursor: LabCursor | null },
-): LabPage {
+): Page<LabListItem, LabCursor> {
   const where = and(
     isOfMarker(database, marker),
     gte(drawnOn, startDate ?? ''),
-    cursor ? sql`(${drawnOn}, ${rowId}) < (${cursor.drawnOn}, ${cursor.rowId})` : undefined,
+    cursor ? isBeforeCursor([drawnOn, rowId], [cursor.drawnOn, cursor.rowId]) : undefined,
   );
   // The extra row is the last item's previous result, and shows that another page exists.
   const rows = selectNewestFirst(database, where)

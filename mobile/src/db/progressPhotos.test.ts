@@ -5,7 +5,7 @@ import {
   buildWeightEntry,
 } from '@cadra/dev/testing/builders';
 import { createTestDatabase } from '@cadra/dev/testing/createTestDatabase';
-import { listPhotoPage, PHOTO_PAGE_SIZE, readPhotoRecords } from './progressPhotos';
+import { readPhotoPage, PHOTO_PAGE_SIZE, readPhotoRecords } from './progressPhotos';
 import { insertRows } from './rows';
 import { compounds, doseLogs, progressPhotos, weightEntries } from './schema';
 
@@ -21,8 +21,8 @@ test('pages list every photo once when all have the same time', () => {
     buildProgressPhoto({ id: `photo-${index + 10}`, filePath: `${index}.jpg` }),
   );
   insertRows(database, progressPhotos, photos);
-  const firstPage = listPhotoPage(database, null);
-  const secondPage = listPhotoPage(database, firstPage.nextCursor);
+  const firstPage = readPhotoPage(database, null);
+  const secondPage = readPhotoPage(database, firstPage.nextCursor);
   expect([...firstPage.items, ...secondPage.items]).toEqual(photos.reverse());
 });
 

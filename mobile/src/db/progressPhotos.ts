@@ -3,6 +3,7 @@ import { getRecordedDate, type RecordedDateTime } from '@/core/calendar';
 import type { Compound, DoseLog, ProgressPhoto, WeightEntry } from '@/core/model';
 import { isInRange } from './conditions';
 import type { Database } from './database';
+import { isBeforeCursor, type Page } from './paging';
 import { findRow } from './rows';
 import { compounds, doseLogs, progressPhotos, weightEntries } from './schema';
 
@@ -19,15 +20,15 @@ export interface PhotoRecords {
 }
 
 /** Newest first. `cursor` is the last photo of the previous page. */
-export function listPhotoPage(
+export function readPhotoPage(
   database: Database,
   cursor: PhotoCursor | null,
-): { items: ProgressPhoto[]; nextCursor: PhotoCursor | null } {
+): Page<ProgressPhoto, PhotoCursor> {
   const { takenAt, id } = progressPhotos;
   const items = database
     .select()
     .from(progressPhotos)
-    .where(cursor ? sql`(${takenAt}, ${id}) < (${cursor.takenAt}, ${cursor.id})` : undefined)
+    .where(cursor ? isBeforeCursor([takenAt, id], [cursor.takenAt, cursor.id]) : undefined)
     .orderBy(desc(takenAt), desc(id))
     .limit(PHOTO_PAGE_SIZE)
     .all();

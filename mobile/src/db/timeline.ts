@@ -1,9 +1,10 @@
-import { and, desc, eq, gte, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { LocalDate } from '@/core/calendar';
 import type { CheckIn, Compound, DoseLog, LabResult, ProgressPhoto } from '@/core/model';
 import { listCompounds } from './compounds';
 import type { Database } from './database';
+import { isBeforeCursor, type Page } from './paging';
 import { checkIns, doseLogs, labResults, progressPhotos } from './schema';
 import { readWeightPage, type WeightListItem } from './weightEntries';
 
@@ -52,7 +53,7 @@ function listNewestRows<Table extends SQLiteTable & { id: SQLiteColumn }>(
   const where = and(
     condition,
     startDate ? gte(sortColumn, startDate) : undefined,
-    cursor ? sql`(${sortColumn}, ${table.id}) < (${cursor.sortKey}, ${cursor.id})` : undefined,
+    cursor ? isBeforeCursor([sortColumn, table.id], [cursor.sortKey, cursor.id]) : undefined,
   );
   return database
     .select()
@@ -123,7 +124,7 @@ export function readTimelinePage(
   database: Database,
   filter: TimelineFilter,
   cursor: TimelineCursor | null,
-): { items: TimelineEntry[]; nextCursor: TimelineCursor | null } {
+): Page<TimelineEntry, TimelineCursor> {
   const entries = filter.types
     .flatMap((type) => SOURCES[type](database, { ...filter, cursor }))
     .sort(compareNewestFirst);

@@ -1,7 +1,8 @@
-import { and, asc, desc, gte, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, gte, type SQL } from 'drizzle-orm';
 import type { LocalDate } from '@/core/calendar';
 import type { WeightEntry } from '@/core/model';
 import type { Database, UndoWrite } from './database';
+import { isBeforeCursor, type Page } from './paging';
 import { deleteRow, findRow, saveRow } from './rows';
 import { weightEntries } from './schema';
 
@@ -11,11 +12,6 @@ export interface WeightListItem {
   entry: WeightEntry;
   /** `null` for the oldest entry on or after the history start date. */
   previousEntry: WeightEntry | null;
-}
-
-export interface WeightPage {
-  items: WeightListItem[];
-  nextCursor: WeightCursor | null;
 }
 
 const WEIGHT_PAGE_SIZE = 40;
@@ -36,11 +32,6 @@ export function deleteWeightEntry(database: Database, entryId: string): UndoWrit
 
 function isInHistory(startDate: LocalDate | null): SQL | undefined {
   return startDate === null ? undefined : gte(measuredAt, startDate);
-}
-
-function isBefore(cursor: WeightCursor | null): SQL | undefined {
-  if (cursor === null) return undefined;
-  return sql`(${measuredAt}, ${id}) < (${cursor.measuredAt}, ${cursor.id})`;
 }
 
 function listNewestFirst(database: Database, where: SQL | undefined, limit: number): WeightEntry[] {
@@ -79,8 +70,11 @@ export function findEarliestWeightEntry(
 export function readWeightPage(
   database: Database,
   { startDate, cursor }: { startDate: LocalDate | null; cursor: WeightCursor | null },
-): WeightPage {
-  const where = and(isBefore(cursor), isInHistory(startDate));
+): Page<WeightListItem, WeightCursor> {
+  const where = and(
+    cursor ? isBeforeCursor([measuredAt, id], [cursor.measuredAt, cursor.id]) : undefined,
+    isInHistory(startDate),
+  );
   // The extra row is the last item's previous entry, and shows that another page exists.
   const entries = listNewestFirst(database, where, WEIGHT_PAGE_SIZE + 1);
   const items = entries

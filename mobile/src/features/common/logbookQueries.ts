@@ -10,6 +10,7 @@ import {
 } from '@tanstack/react-query';
 import { useId } from 'react';
 import type { Database } from '@/db/database';
+import type { Page } from '@/db/paging';
 import { logError } from './logError';
 import { useServices } from './useServices';
 
@@ -51,12 +52,6 @@ export function useLogbookSnapshot<Data>(
   const { database } = useServices();
   const mountId = useId();
   return useQuery({ queryKey: ['snapshot', mountId, ...key], queryFn: () => read(database) });
-}
-
-export interface Page<Item, Cursor> {
-  items: Item[];
-  /** `null` on the last page. */
-  nextCursor: Cursor | null;
 }
 
 /** Reads keyset pages. `data` holds the items of all loaded pages. */

@@ -4,7 +4,7 @@ import Columns2 from 'lucide-react-native/icons/columns-2';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ProgressPhoto } from '@/core/model';
-import { listPhotoPage } from '@/db/progressPhotos';
+import { readPhotoPage } from '@/db/progressPhotos';
 import { Button } from '@/design/Button';
 import { Row } from '@/design/Layout';
 import { spacing } from '@/design/tokens';
@@ -27,7 +27,7 @@ export function GalleryScreen(): ReactElement {
 
 function Gallery(): ReactElement {
   const { t } = useI18n();
-  const pages = useLogbookPages(['photos'], listPhotoPage);
+  const pages = useLogbookPages(['photos'], readPhotoPage);
   const photoCount = pages.data?.length ?? 0;
 
   const footer = (

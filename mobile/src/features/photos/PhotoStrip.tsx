@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { getRecordedDate } from '@/core/calendar';
 import type { ProgressPhoto } from '@/core/model';
-import { listPhotoPage } from '@/db/progressPhotos';
+import { readPhotoPage } from '@/db/progressPhotos';
 import { Text } from '@/design/Text';
 import { createThemedStyles } from '@/design/theme';
 import { spacing } from '@/design/tokens';
@@ -23,7 +23,7 @@ export function PhotoStrip({ selectedId, onSelect }: PhotoStripProps): ReactElem
   const { t, formatDate, formatDateTime } = useI18n();
   const styles = useStyles();
   const today = useToday();
-  const pages = useLogbookPages(['photos'], listPhotoPage);
+  const pages = useLogbookPages(['photos'], readPhotoPage);
 
   function renderThumbnail({ item: photo }: { item: ProgressPhoto }): ReactElement {
     const isSelected = photo.id === selectedId;
