@@ -2,7 +2,7 @@ import { addDays, toLocalDate } from '@/core/calendar';
 import { INSIGHTS_DAY_COUNT, type InsightsRequest } from '@/core/insightsContract';
 import type { InsightsClient, InsightsFailure } from '@/services/insights/InsightsClient';
 
-export const CANNED_INSIGHT_BODY = [
+const CANNED_INSIGHT_BODY = [
   '## Check-ins',
   '- **Energy was higher** in the two days after a dose: 4.1 on average, against 3.2 on other days.',
   '- **Mood followed sleep**. It was higher the day after a higher sleep score, over 58 pairs of days.',

@@ -58,7 +58,7 @@ export async function navigateInApp(page: Page, path: string): Promise<void> {
 const QUIET_FRAME_COUNT = 8;
 
 /** Resolves once the document has not changed for `QUIET_FRAME_COUNT` frames. */
-export async function waitUntilSettled(page: Page): Promise<void> {
+async function waitUntilSettled(page: Page): Promise<void> {
   await page.evaluate(async (requiredFrameCount) => {
     let quietFrameCount = 0;
     const observer = new MutationObserver(() => (quietFrameCount = 0));

@@ -9,7 +9,7 @@ import {
 import type { DoseLog, DoseStatus, Schedule } from './model';
 import { listOccurrences } from './occurrences';
 
-export const ADHERENCE_DAY_COUNT = 30;
+const ADHERENCE_DAY_COUNT = 30;
 
 export type DoseOutcome = DoseStatus | 'missed';
 export type AdherenceLog = Pick<DoseLog, 'scheduleId' | 'scheduledDate' | 'takenAt' | 'status'>;

@@ -1,4 +1,4 @@
-export const LOCK_TIMEOUT_MS = 60_000;
+const LOCK_TIMEOUT_MS = 60_000;
 
 /** The user can set the wall clock; the monotonic clock can pause while the device sleeps. */
 export interface ClockReading {

@@ -18,7 +18,7 @@ import {
 import type { ScheduleDetails } from './scheduleDetails';
 
 /** Open occurrences stay overdue for this many days, today included. */
-export const OVERDUE_DAY_COUNT = 30;
+const OVERDUE_DAY_COUNT = 30;
 
 export const LINK_WINDOW_MILLISECONDS = 12 * MILLISECONDS_PER_HOUR;
 

@@ -104,16 +104,6 @@ export interface WeightEntry {
   healthId: string | null;
 }
 
-export interface HealthImport {
-  /** The Health sample's identifier. */
-  id: string;
-}
-
-export interface HealthExport {
-  /** The weight entry's `id`. The entry may have been deleted since. */
-  id: string;
-}
-
 export interface LabResult {
   id: string;
   /** A listed marker's key, or free text. */

@@ -9,8 +9,8 @@ import {
 } from './dueDoses';
 
 /** iOS holds at most this many pending notifications for an app. */
-export const MAX_REMINDER_COUNT = 64;
-export const REMINDER_DAY_COUNT = 30;
+const MAX_REMINDER_COUNT = 64;
+const REMINDER_DAY_COUNT = 30;
 
 const KEY_SEPARATOR = ',';
 

@@ -43,7 +43,7 @@ export function findRotationConflict<Dose extends SiteDose>(
   return conflicts[0] ?? null;
 }
 
-export function getTintDayCount(rotationDays: number): number {
+function getTintDayCount(rotationDays: number): number {
   return Math.max(MIN_TINT_DAY_COUNT, rotationDays);
 }
 

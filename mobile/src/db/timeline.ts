@@ -38,7 +38,7 @@ interface SourceQuery extends TimelineFilter {
   cursor: TimelineCursor | null;
 }
 
-export const TIMELINE_PAGE_SIZE = 30;
+const TIMELINE_PAGE_SIZE = 30;
 
 /** One more than a page, which shows whether another page exists. */
 const SOURCE_ROW_LIMIT = TIMELINE_PAGE_SIZE + 1;
