@@ -40,7 +40,7 @@ function listScheduleLogs({ doseLogs }: LogbookTables, schedule: Schedule): Dose
 }
 
 /** Every occurrence from the start date on, oldest first. */
-function listDoses(tables: LogbookTables, schedule: Schedule, now: Date): ExpectedDose[] {
+function listExpectedDoses(tables: LogbookTables, schedule: Schedule, now: Date): ExpectedDose[] {
   const clearedDates = listScheduleLogs(tables, schedule).map((log) => log.scheduledDate ?? '');
   const steps = tables.titrationSteps
     .filter(({ scheduleId }) => scheduleId === schedule.id)
@@ -81,7 +81,7 @@ export function expandSchedules(tables: LogbookTables, now: Date): ExpectedSched
   return listActiveSchedules(tables).map((schedule) => ({
     schedule,
     logs: listScheduleLogs(tables, schedule),
-    doses: listDoses(tables, schedule, now),
+    doses: listExpectedDoses(tables, schedule, now),
   }));
 }
 

@@ -131,7 +131,7 @@ export function findLatestOccurrence(
   return date === null ? null : getOccurrence(schedule, titrationSteps, date);
 }
 
-function getOccurrence(
+export function getOccurrence(
   schedule: DoseRecurrence,
   titrationSteps: readonly AmountStep[],
   date: LocalDate,

@@ -6,7 +6,7 @@ import { listOccurrenceDates, type Recurrence } from './occurrences';
 /** What the editor sets. `trackingStartDate` is derived when the schedule is saved. */
 export type ScheduleFields = Omit<Schedule, 'trackingStartDate'>;
 
-export interface OccurrenceLink {
+interface LogMatch {
   logId: string;
   scheduledDate: LocalDate;
 }
@@ -58,22 +58,22 @@ export function getTrackingRestartDate(
  * Pairs logs with the occurrences within 12 hours of them, each at most once. Taken doses come
  * before skipped ones, and then the nearest pair wins.
  */
-export function matchLogsToOccurrences(recurrence: Recurrence, logs: TimedLog[]): OccurrenceLink[] {
+export function matchLogsToOccurrences(recurrence: Recurrence, logs: TimedLog[]): LogMatch[] {
   const candidates = logs
-    .flatMap((log) => listCandidateLinks(recurrence, log))
+    .flatMap((log) => listCandidateMatches(recurrence, log))
     .sort((a, b) => Number(a.isSkipped) - Number(b.isSkipped) || a.distance - b.distance);
 
-  const linksByDate = new Map<LocalDate, OccurrenceLink>();
-  const linkedLogIds = new Set<string>();
+  const matchesByDate = new Map<LocalDate, LogMatch>();
+  const matchedLogIds = new Set<string>();
   for (const { logId, scheduledDate } of candidates) {
-    if (linksByDate.has(scheduledDate) || linkedLogIds.has(logId)) continue;
-    linksByDate.set(scheduledDate, { logId, scheduledDate });
-    linkedLogIds.add(logId);
+    if (matchesByDate.has(scheduledDate) || matchedLogIds.has(logId)) continue;
+    matchesByDate.set(scheduledDate, { logId, scheduledDate });
+    matchedLogIds.add(logId);
   }
-  return [...linksByDate.values()];
+  return [...matchesByDate.values()];
 }
 
-function listCandidateLinks(recurrence: Recurrence, log: TimedLog) {
+function listCandidateMatches(recurrence: Recurrence, log: TimedLog) {
   const takenAt = new Date(log.takenAt);
   const date = toLocalDate(takenAt);
   return listOccurrenceDates(recurrence, { fromDate: addDays(date, -1), toDate: addDays(date, 1) })

@@ -81,6 +81,11 @@ export function listRecentDoseLogs(
   ).all();
 }
 
+export function listDoseLogIds(database: Database, condition: SQL): string[] {
+  const rows = database.select({ id: doseLogs.id }).from(doseLogs).where(condition).all();
+  return rows.map((row) => row.id);
+}
+
 /** Inserts or updates `doseLog`. Throws when another log already clears its occurrence. */
 export function saveDoseLog(database: Database, doseLog: DoseLog): UndoWrite {
   return saveRow(database, doseLogs, doseLog);

@@ -1,11 +1,5 @@
 import { and, between, desc, eq, inArray, lt, ne, sql } from 'drizzle-orm';
-import {
-  addDays,
-  toInstant,
-  toLocalDate,
-  type LocalDate,
-  type RecordedDateTime,
-} from '@/core/calendar';
+import { addDays, toLocalDate, type LocalDate, type RecordedDateTime } from '@/core/calendar';
 import { calculateDoseRatio, type DoseAmount } from '@/core/doseUnits';
 import {
   findPreselectedDose,
@@ -21,7 +15,7 @@ import {
 } from '@/core/dueDoses';
 import { INTERVAL_DAYS_RANGE } from '@/core/limits';
 import type { DoseLog } from '@/core/model';
-import { getAmountOnDate } from '@/core/occurrences';
+import { getOccurrence } from '@/core/occurrences';
 import type { ScheduleDetails } from '@/core/scheduleDetails';
 import { cacheStatement, combineUndoWrites, type Database, type UndoWrite } from './database';
 import { saveRow } from './rows';
@@ -106,13 +100,7 @@ export function findScheduledDose(
   const details = findSchedule(database, scheduleId);
   if (details === null) return null;
   const { schedule, titrationSteps, compound } = details;
-  return {
-    schedule,
-    compound,
-    date: scheduledDate,
-    dueAt: toInstant(scheduledDate, schedule.timeOfDay),
-    amount: getAmountOnDate(schedule, titrationSteps, scheduledDate),
-  };
+  return { ...getOccurrence(schedule, titrationSteps, scheduledDate), schedule, compound };
 }
 
 const getLastTakenStatement = cacheStatement((database) =>

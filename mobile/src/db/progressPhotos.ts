@@ -60,8 +60,8 @@ export function findComparisonPair(
   const oldest = findOutermostPhoto(database, 'oldest');
   const newest = findOutermostPhoto(database, 'newest');
   if (!oldest || !newest || oldest.id === newest.id) return null;
-  const chosen = photoId && photoId !== oldest.id && findRow(database, progressPhotos, photoId);
-  return [oldest, chosen || newest];
+  if (photoId === undefined || photoId === oldest.id) return [oldest, newest];
+  return [oldest, findRow(database, progressPhotos, photoId) ?? newest];
 }
 
 /** The `fileNames` that no photo refers to. One JSON parameter holds any number of them. */

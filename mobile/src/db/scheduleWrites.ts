@@ -8,6 +8,7 @@ import {
   type ScheduleFields,
 } from '@/core/scheduleTracking';
 import { combineUndoWrites, type Database, type UndoWrite } from './database';
+import { listDoseLogIds } from './doseLogs';
 import { deleteRow, findRow, insertRows, saveRow } from './rows';
 import { doseLogs, schedules, titrationSteps } from './schema';
 
@@ -56,12 +57,7 @@ export function setScheduleActive(
 
 /** The schedule's logs are kept without a schedule. The undo links them again. */
 export function deleteSchedule(database: Database, id: string): UndoWrite {
-  const logIds = database
-    .select({ id: doseLogs.id })
-    .from(doseLogs)
-    .where(eq(doseLogs.scheduleId, id))
-    .all()
-    .map((log) => log.id);
+  const logIds = listDoseLogIds(database, eq(doseLogs.scheduleId, id));
   const relinkLogs: UndoWrite = (undoDatabase) => {
     // The foreign key leaves `scheduledDate`. A log that was edited since then stays as edited.
     const isUnchanged = and(isNull(doseLogs.scheduleId), isNotNull(doseLogs.scheduledDate));

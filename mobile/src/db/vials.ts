@@ -2,6 +2,7 @@ import { and, desc, eq, inArray, ne, sql, sum, type Placeholder } from 'drizzle-
 import type { Vial } from '@/core/model';
 import type { VialUsage } from '@/core/vialRemainder';
 import { cacheStatement, type Database, type UndoWrite } from './database';
+import { listDoseLogIds } from './doseLogs';
 import { deleteRow, findRow, saveRow } from './rows';
 import { doseLogs, vials } from './schema';
 
@@ -68,12 +69,7 @@ export function saveVial(database: Database, vial: Vial): UndoWrite {
 
 /** The vial's logs are kept without a vial. The undo links them again. */
 export function deleteVial(database: Database, id: string): UndoWrite {
-  const logIds = database
-    .select({ id: doseLogs.id })
-    .from(doseLogs)
-    .where(eq(doseLogs.vialId, id))
-    .all()
-    .map((log) => log.id);
+  const logIds = listDoseLogIds(database, eq(doseLogs.vialId, id));
   const undoDelete = deleteRow(database, vials, id);
   return (undoDatabase) => {
     undoDelete(undoDatabase);

@@ -67,7 +67,10 @@ function findMostDistinctDaySet(cycle: DoseCycle, scores: Score[]): number[] | n
 
     const setSum = daySet.reduce((total, day) => total + (sumByDay.get(day) ?? 0), 0);
     const sumOfSquares = ((setSum - size * overallMean) ** 2 * scores.length) / (size * otherSize);
-    if (sumOfSquares > bestSumOfSquares) [bestDaySet, bestSumOfSquares] = [daySet, sumOfSquares];
+    if (sumOfSquares > bestSumOfSquares) {
+      bestDaySet = daySet;
+      bestSumOfSquares = sumOfSquares;
+    }
   }
   return bestDaySet;
 }

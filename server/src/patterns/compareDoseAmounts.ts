@@ -26,7 +26,10 @@ export function compareDoseAmounts(
     if (Math.min(scoresBefore.length, scoresAfter.length) < MIN_GROUP_SIZE) return [];
     if (bothLevels.length < MIN_SAMPLE_SIZE) return [];
 
-    const stepPoints = bothLevels.map((score): Point => [+isInLevel(score, level), score.value]);
+    const stepPoints = bothLevels.map((score): Point => [
+      Number(isInLevel(score, level)),
+      score.value,
+    ]);
     const days = bothLevels.map((score) => score.dayOffset);
     const before = { ...previousLevel.dose, ...summarizeScores(scoresBefore) };
     const after = { ...level.dose, ...summarizeScores(scoresAfter) };

@@ -27,9 +27,10 @@ const MIN_NON_MODAL_COUNT = 8;
 export function listScoreSeries(checkIns: InsightsCheckIn[]): ScoreSeries[] {
   const sortedCheckIns = sortByDay(checkIns);
   return CHECK_IN_METRICS.flatMap((metric) => {
-    const points = sortedCheckIns.flatMap(({ dayOffset, [metric]: value }): [number, number][] =>
-      value === null ? [] : [[dayOffset, value]],
-    );
+    const points = sortedCheckIns.flatMap((checkIn): [number, number][] => {
+      const value = checkIn[metric];
+      return value === null ? [] : [[checkIn.dayOffset, value]];
+    });
     if (!isTestable(points.map(([, value]) => value))) return [];
 
     const getDrift = linearRegressionLine(linearRegression(points));
