@@ -3,6 +3,7 @@ import { hasProAccess } from '@/core/proAccess';
 import type { Database } from '@/db/database';
 import { updateSettings } from '@/db/settings';
 import type { Billing, Entitlement } from '@/services/billing/Billing';
+import { logError } from '../common/logError';
 
 interface EntitlementServices {
   database: Database;
@@ -45,8 +46,10 @@ export async function purchasePlan(
   const result = await services.billing.purchase(planId);
   if (result !== 'purchased') return result;
   // The user has paid by now, so a failed refresh must not be reported as a failed purchase.
-  return refreshEntitlement(services).then(
-    (hasPro) => (hasPro ? 'purchased' : 'unconfirmed'),
-    () => 'unconfirmed',
-  );
+  try {
+    return (await refreshEntitlement(services)) ? 'purchased' : 'unconfirmed';
+  } catch (error) {
+    logError(error);
+    return 'unconfirmed';
+  }
 }
