@@ -173,8 +173,8 @@ export const ja: Catalog = {
   },
   checkIns: {
     title: '体調',
-    questionToday: '今日の調子はどうでしたか？',
-    questionPastDay: 'この日の調子はどうでしたか？',
+    questionToday: '今日の調子は？',
+    questionPastDay: 'この日の調子は？',
     previousDay: '前の日',
     nextDay: '次の日',
     save: '体調を保存',
@@ -866,7 +866,7 @@ export const ja: Catalog = {
       week: '%{number}週目',
     },
     paywall: {
-      headline: '記録をもっと活用しましょう',
+      headline: '記録をもっと活用',
       plans: 'プラン',
       periods: { year: '年額プラン', month: '月額プラン' },
       perPeriod: { year: '1年ごと', month: '1か月ごと' },
