@@ -2,9 +2,9 @@ import { and, asc, desc, eq, gt, lte, sql } from 'drizzle-orm';
 import { getRecordedDate, type RecordedDateTime } from '@/core/calendar';
 import type { Compound, DoseLog, ProgressPhoto, WeightEntry } from '@/core/model';
 import { isInRange } from './conditions';
-import type { Database } from './database';
+import type { Database, UndoWrite } from './database';
 import { isBeforeCursor, type Page } from './paging';
-import { findRow } from './rows';
+import { deleteRow, findRow, saveRow } from './rows';
 import { compounds, doseLogs, progressPhotos, weightEntries } from './schema';
 
 export const PHOTO_PAGE_SIZE = 30;
@@ -17,6 +17,19 @@ export interface PhotoRecords {
   /** The doses taken on the photo's date. */
   doses: PhotoDose[];
   nearestWeight: WeightEntry | null;
+}
+
+export function findPhoto(database: Database, id: string): ProgressPhoto | null {
+  return findRow(database, progressPhotos, id);
+}
+
+export function savePhotoRow(database: Database, photo: ProgressPhoto): UndoWrite {
+  return saveRow(database, progressPhotos, photo);
+}
+
+/** The caller deletes the file once the undo has expired. */
+export function deletePhotoRow(database: Database, id: string): UndoWrite {
+  return deleteRow(database, progressPhotos, id);
 }
 
 /** Newest first. `cursor` is the last photo of the previous page. */
@@ -61,7 +74,7 @@ export function findComparisonPair(
   const newest = findOutermostPhoto(database, 'newest');
   if (!oldest || !newest || oldest.id === newest.id) return null;
   if (photoId === undefined || photoId === oldest.id) return [oldest, newest];
-  return [oldest, findRow(database, progressPhotos, photoId) ?? newest];
+  return [oldest, findPhoto(database, photoId) ?? newest];
 }
 
 /** The `fileNames` that no photo refers to. One JSON parameter holds any number of them. */

@@ -3,8 +3,7 @@ import Columns2 from 'lucide-react-native/icons/columns-2';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ProgressPhoto } from '@/core/model';
-import { findRow } from '@/db/rows';
-import { progressPhotos } from '@/db/schema';
+import { findPhoto } from '@/db/progressPhotos';
 import { Button } from '@/design/Button';
 import { radius } from '@/design/tokens';
 import { EditorScreen } from '@/features/common/forms/EditorScreen';
@@ -20,9 +19,7 @@ import { usePhotoWrites } from './usePhotoWrites';
 export function PhotoScreen(): ReactElement {
   const { t } = useI18n();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useLogbookSnapshot(['photo', id], (database) =>
-    findRow(database, progressPhotos, id),
-  );
+  const query = useLogbookSnapshot(['photo', id], (database) => findPhoto(database, id));
   return (
     <PhotosGate>
       <QueryScreen title={t('photos.photo')} query={query}>

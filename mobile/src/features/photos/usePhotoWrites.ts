@@ -1,7 +1,6 @@
 import type { ProgressPhoto } from '@/core/model';
 import type { Database, UndoWrite } from '@/db/database';
-import { deleteRow, saveRow } from '@/db/rows';
-import { progressPhotos } from '@/db/schema';
+import { deletePhotoRow, savePhotoRow } from '@/db/progressPhotos';
 import { logError } from '@/features/common/logError';
 import { useReportFailure } from '@/features/common/toasts';
 import { useLogbookMutation } from '@/features/common/useLogbookMutation';
@@ -34,7 +33,7 @@ export function usePhotoWrites(): PhotoWrites {
   }
 
   function insertPhoto(database: Database, photo: ProgressPhoto): UndoWrite {
-    const undoInsert = saveRow(database, progressPhotos, photo);
+    const undoInsert = savePhotoRow(database, photo);
     return (undoDatabase) => {
       undoInsert(undoDatabase);
       deleteFileIfUnreferenced(photo.filePath);
@@ -56,11 +55,11 @@ export function usePhotoWrites(): PhotoWrites {
       return isSaved;
     },
     updatePhoto: (photo) =>
-      mutate((database) => saveRow(database, progressPhotos, photo), {
+      mutate((database) => savePhotoRow(database, photo), {
         message: t('photos.saved'),
       }),
     deletePhoto: (photo) =>
-      mutate((database) => deleteRow(database, progressPhotos, photo.id), {
+      mutate((database) => deletePhotoRow(database, photo.id), {
         message: t('photos.deleted'),
         onUndoExpired: () => deleteFileIfUnreferenced(photo.filePath),
       }),
