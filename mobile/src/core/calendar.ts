@@ -46,6 +46,10 @@ export function getRangeEndingOn(toDate: LocalDate, dayCount: number): DateRange
   return { fromDate: addDays(toDate, 1 - dayCount), toDate };
 }
 
+export function getDayOfMonth(date: LocalDate): number {
+  return Number(date.slice(8, 10));
+}
+
 /** Returns 0 (Sunday) to 6. */
 export function getWeekday(date: LocalDate): number {
   return (((toEpochDay(date) + EPOCH_WEEKDAY) % DAYS_PER_WEEK) + DAYS_PER_WEEK) % DAYS_PER_WEEK;
@@ -82,7 +86,7 @@ export function toInstant(date: LocalDate, timeOfDay: TimeOfDay): Date {
   return new Date(
     Number(date.slice(0, 4)),
     Number(date.slice(5, 7)) - 1,
-    Number(date.slice(8, 10)),
+    getDayOfMonth(date),
     Number(timeOfDay.slice(0, 2)),
     Number(timeOfDay.slice(3, 5)),
   );

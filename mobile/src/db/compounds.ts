@@ -20,6 +20,10 @@ export function listCompounds(database: Database): Compound[] {
   return getCompoundsStatement(database).all();
 }
 
+export function listUnarchivedCompounds(database: Database): Compound[] {
+  return listCompounds(database).filter(({ archived }) => !archived);
+}
+
 export function findCompound(database: Database, id: string): Compound | null {
   return findRow(database, compounds, id);
 }

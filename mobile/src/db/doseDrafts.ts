@@ -10,7 +10,7 @@ import type { Compound, DoseLog } from '@/core/model';
 import { suggestSiteZone } from '@/core/siteSuggestion';
 import type { SiteZone } from '@/core/siteZones';
 import { findDefaultVial } from '@/core/vialRemainder';
-import { listCompounds } from './compounds';
+import { listUnarchivedCompounds } from './compounds';
 import type { Database } from './database';
 import {
   findLatestDose,
@@ -137,7 +137,7 @@ function findDraftCompound(
   compoundId: string | undefined,
   now: Date,
 ): Compound | null {
-  const compounds = listCompounds(database).filter(({ archived }) => !archived);
+  const compounds = listUnarchivedCompounds(database);
   const findById = (id: string | undefined) => compounds.find((compound) => compound.id === id);
   if (compoundId !== undefined) return findById(compoundId) ?? null;
   const nearestDose = findNearestDose(readCurrentDoses(database, now), now);

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { addDays, getWeekday } from '@/core/calendar';
+import { addDays, getDayOfMonth, getWeekday } from '@/core/calendar';
 import { listOccurrenceDates } from '@/core/occurrences';
 import { Card } from '@/design/Card';
 import { Row } from '@/design/Layout';
@@ -39,7 +39,7 @@ export function CompoundCard({ compound }: { compound: CompoundWithSchedules }):
             color={hasDose ? 'onAccent' : 'secondaryText'}
             maxFontSizeMultiplier={1.4}
           >
-            {Number(date.slice(8))}
+            {getDayOfMonth(date)}
           </Text>
         </View>
       </View>

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { z } from 'zod/v3';
 import type { Compound } from '@/core/model';
 import { SITE_ZONES } from '@/core/siteZones';
-import { listCompounds } from '@/db/compounds';
+import { listUnarchivedCompounds } from '@/db/compounds';
 import { readDoseDraft } from '@/db/doseDrafts';
 import { EmptyState } from '@/design/EmptyState';
 import { useLogbookQuery, useLogbookSnapshot } from '@/features/common/logbookQueries';
@@ -28,7 +28,7 @@ export function NewDoseScreen(): ReactElement {
   const { t } = useI18n();
   const title = t('doses.newTitle');
   const query = useLogbookQuery(['activeCompounds'], (database) =>
-    listCompounds(database).filter(({ archived }) => !archived),
+    listUnarchivedCompounds(database),
   );
 
   const emptyScreen = (

@@ -22,7 +22,10 @@ export function RotationZonesPicker({ value, onChange }: RotationZonesPickerProp
   const hasZones = value.length > 0;
 
   function toggleZone(toggledZone: SiteZone): void {
-    onChange(SITE_ZONES.filter((zone) => value.includes(zone) !== (zone === toggledZone)));
+    const nextZones = value.includes(toggledZone)
+      ? value.filter((zone) => zone !== toggledZone)
+      : [...value, toggledZone];
+    onChange(SITE_ZONES.filter((zone) => nextZones.includes(zone)));
   }
 
   return (

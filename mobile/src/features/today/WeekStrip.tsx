@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { getWeekday, type LocalDate } from '@/core/calendar';
+import { getDayOfMonth, getWeekday, type LocalDate } from '@/core/calendar';
 import type { DayDoses, DayStatus } from '@/core/dayDoses';
 import { Text } from '@/design/Text';
 import { createThemedStyles } from '@/design/theme';
@@ -42,7 +42,7 @@ export function WeekStrip({ days, selectedDate, onSelect }: WeekStripProps): Rea
               {formatWeekday(getWeekday(date), 'narrow')}
             </Text>
             <Text variant="bodyStrong" {...textProps}>
-              {Number(date.slice(8))}
+              {getDayOfMonth(date)}
             </Text>
             <StatusMark status={status} palette={palette} />
           </Touchable>
