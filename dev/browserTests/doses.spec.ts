@@ -1,7 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 import { getButton, openApp } from './openApp';
 
-async function tapInPlace(page: Page): Promise<void> {
+async function clickAtPointer(page: Page): Promise<void> {
   await page.mouse.down();
   await page.mouse.up();
 }
@@ -32,12 +32,12 @@ test('a double tap on a compound’s Log dose does not also save the dose', asyn
   await page.clock.pauseAt(new Date('2027-01-11T09:50:00-06:00'));
 
   // The clock moves only as far as the form needs to render, however slow the machine is.
-  await tapInPlace(page);
+  await clickAtPointer(page);
   await expect(async () => {
     await page.clock.runFor(10);
     expect(await getButton(page, 'Save dose').isVisible()).toBe(true);
   }).toPass({ intervals: [250] });
-  await tapInPlace(page);
+  await clickAtPointer(page);
   await page.clock.runFor(1_000);
 
   await expect(getButton(page, 'Save dose')).toBeVisible();
