@@ -70,6 +70,23 @@ module.exports = defineConfig([
     },
     rules: { 'no-empty': 'error', eqeqeq: 'error' },
   },
+  {
+    files: ['mobile/src/features/**/*.{ts,tsx}'],
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: [['builtin', 'external'], 'internal', 'parent', 'sibling'],
+          pathGroups: [
+            { pattern: '@/**', group: 'internal' },
+            { pattern: '@cadra/**', group: 'external' },
+          ],
+          pathGroupsExcludedImportTypes: [],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
+  },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   {
     files: ['**/*.{ts,tsx}'],

@@ -27,6 +27,8 @@ const SERVICE_TESTS = '<rootDir>/mobile/src/services/';
 module.exports = {
   // The first screen test of a worker transforms React Native on a cold Babel cache.
   testTimeout: 120_000,
+  // Each screen test file loads React Native again, so a long-lived worker is replaced.
+  workerIdleMemoryLimit: '2GB',
   projects: [
     {
       ...sharedOptions,

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { BackupError } from '@/core/backupFormat';
 import type { ReportProgress } from '@/core/progress';
-import { logError } from '../common/logError';
+import { logError } from '@/features/common/logError';
 import { createProgressReporter } from './createProgressReporter';
 
 export type TaskState =

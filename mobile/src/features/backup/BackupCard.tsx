@@ -11,12 +11,12 @@ import { Column, Row } from '@/design/Layout';
 import { Text } from '@/design/Text';
 import { useTheme } from '@/design/theme';
 import { radius, spacing } from '@/design/tokens';
+import { ShareFileSheet } from '@/features/archive/ShareFileSheet';
+import { useToday } from '@/features/common/clock';
+import { useUpdateSettings } from '@/features/common/useLogbookMutation';
+import { useServices } from '@/features/common/useServices';
+import { useSettings } from '@/features/common/useSettings';
 import { useI18n } from '@/i18n/useI18n';
-import { ShareFileSheet } from '../archive/ShareFileSheet';
-import { useToday } from '../common/clock';
-import { useUpdateSettings } from '../common/useLogbookMutation';
-import { useServices } from '../common/useServices';
-import { useSettings } from '../common/useSettings';
 import { describeBackupError } from './describeBackupError';
 import { writeBackup } from './writeBackup';
 

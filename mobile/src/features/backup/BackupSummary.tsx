@@ -7,8 +7,8 @@ import { Card, Divider } from '@/design/Card';
 import { IconTile } from '@/design/IconTile';
 import { Column, Row } from '@/design/Layout';
 import { Text } from '@/design/Text';
+import { useToday } from '@/features/common/clock';
 import { useI18n } from '@/i18n/useI18n';
-import { useToday } from '../common/clock';
 
 /** The tables that users know as their own entries. */
 const LISTED_TABLES = [

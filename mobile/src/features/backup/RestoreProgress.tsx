@@ -4,9 +4,9 @@ import { Card } from '@/design/Card';
 import { Illustration } from '@/design/Illustration';
 import { Column } from '@/design/Layout';
 import { Text } from '@/design/Text';
+import { TaskProgress } from '@/features/archive/TaskProgress';
+import { StackScreen } from '@/features/common/StackScreen';
 import { useI18n } from '@/i18n/useI18n';
-import { TaskProgress } from '../archive/TaskProgress';
-import { StackScreen } from '../common/StackScreen';
 
 interface RestoreProgressProps {
   label: string;

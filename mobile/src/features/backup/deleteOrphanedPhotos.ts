@@ -1,6 +1,6 @@
+import { logError } from '@/features/common/logError';
+import { deleteUnreferencedFiles } from '@/features/photos/photoFiles';
 import type { Services } from '@/services/Services';
-import { logError } from '../common/logError';
-import { deleteUnreferencedFiles } from '../photos/photoFiles';
 
 /**
  * Deletes the photo files of a replaced logbook or an interrupted restore. A failure is only

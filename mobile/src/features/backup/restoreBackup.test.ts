@@ -1,3 +1,4 @@
+import { loadSampleData } from '@cadra/dev/sampleData/loadSampleData';
 import {
   buildBackupBytes,
   ignoreProgress,
@@ -12,13 +13,12 @@ import {
   createLogbookServices,
   dumpDatabase,
 } from '@cadra/dev/testing/logbookSamples';
-import { loadSampleData } from '@cadra/dev/sampleData/loadSampleData';
 import fc from 'fast-check';
 import { readLogbook } from '@/db/readLogbook';
 import { deleteRow } from '@/db/rows';
 import { progressPhotos } from '@/db/schema';
 import { readSettings, updateSettings } from '@/db/settings';
-import { deleteUnreferencedFiles } from '../photos/photoFiles';
+import { deleteUnreferencedFiles } from '@/features/photos/photoFiles';
 
 const SEED = 20_270_111;
 

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { toLocalDate } from '@/core/calendar';
 import type { ReportProgress } from '@/core/progress';
+import { useNotifyLogbookChanged } from '@/features/common/logbookChanges';
+import { logError } from '@/features/common/logError';
+import { useShowToast } from '@/features/common/toasts';
+import { useServices } from '@/features/common/useServices';
+import { useRequestReminderPermission } from '@/features/reminders/useReminderPermission';
 import { useI18n } from '@/i18n/useI18n';
-import { useNotifyLogbookChanged } from '../common/logbookChanges';
-import { logError } from '../common/logError';
-import { useShowToast } from '../common/toasts';
-import { useServices } from '../common/useServices';
-import { useRequestReminderPermission } from '../reminders/useReminderPermission';
 import { deleteOrphanedPhotos } from './deleteOrphanedPhotos';
 import type { ValidBackup } from './inspectBackup';
 import { restoreBackup } from './restoreBackup';

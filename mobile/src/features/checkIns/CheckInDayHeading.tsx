@@ -8,8 +8,8 @@ import { IconButton } from '@/design/Button';
 import { Column, Row } from '@/design/Layout';
 import { Text } from '@/design/Text';
 import { spacing } from '@/design/tokens';
+import { useToday } from '@/features/common/clock';
 import { useI18n } from '@/i18n/useI18n';
-import { useToday } from '../common/clock';
 
 /** The day of the check-in, with steps to the days around it. */
 export function CheckInDayHeading({ day }: { day: LocalDate }): ReactElement {

@@ -2,13 +2,13 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { z } from 'zod/v3';
 import { findCheckIn } from '@/db/checkIns';
+import { useToday } from '@/features/common/clock';
+import { useLogbookSnapshot } from '@/features/common/logbookQueries';
+import { OlderEntriesRow } from '@/features/common/OlderEntriesRow';
+import { QueryScreen } from '@/features/common/QueryContent';
+import { StackScreen } from '@/features/common/StackScreen';
+import { useHistoryStartDate } from '@/features/common/useProAccess';
 import { useI18n } from '@/i18n/useI18n';
-import { useToday } from '../common/clock';
-import { useLogbookSnapshot } from '../common/logbookQueries';
-import { OlderEntriesRow } from '../common/OlderEntriesRow';
-import { QueryScreen } from '../common/QueryContent';
-import { StackScreen } from '../common/StackScreen';
-import { useHistoryStartDate } from '../common/useProAccess';
 import { CheckInEditor } from './CheckInEditor';
 
 export function CheckInScreen(): ReactElement {

@@ -8,9 +8,9 @@ import { IconTile } from '@/design/IconTile';
 import { Row } from '@/design/Layout';
 import { Text } from '@/design/Text';
 import { spacing } from '@/design/tokens';
+import { useToday } from '@/features/common/clock';
+import { useLogbookQuery } from '@/features/common/logbookQueries';
 import { useI18n } from '@/i18n/useI18n';
-import { useToday } from '../common/clock';
-import { useLogbookQuery } from '../common/logbookQueries';
 import { ScoreBars } from './ScoreBars';
 
 /** Today's check-in status. It opens the editor until the check-in is done, then the history. */

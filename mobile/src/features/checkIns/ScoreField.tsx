@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Smile from 'lucide-react-native/icons/face-slightly-smiling';
 import Heart from 'lucide-react-native/icons/heart';
 import Moon from 'lucide-react-native/icons/moon';
-import Smile from 'lucide-react-native/icons/face-slightly-smiling';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
@@ -11,8 +11,8 @@ import { IconTile } from '@/design/IconTile';
 import { Column, Row } from '@/design/Layout';
 import { StepSlider } from '@/design/StepSlider';
 import { Text } from '@/design/Text';
+import { useField } from '@/features/common/forms/useField';
 import { useI18n } from '@/i18n/useI18n';
-import { useField } from '../common/forms/useField';
 
 type Score = 1 | 2 | 3 | 4 | 5;
 

@@ -9,8 +9,8 @@ import { Card } from '@/design/Card';
 import { CardHeading } from '@/design/Heading';
 import { Column, Row } from '@/design/Layout';
 import { Text } from '@/design/Text';
+import { useToday } from '@/features/common/clock';
 import { useI18n } from '@/i18n/useI18n';
-import { useToday } from '../common/clock';
 import { AverageBarChart } from './AverageBarChart';
 
 interface WeeklyAveragesCardProps {

@@ -7,8 +7,8 @@ import { Row } from '@/design/Layout';
 import { Text } from '@/design/Text';
 import { createThemedStyles, useTheme } from '@/design/theme';
 import { radius, spacing } from '@/design/tokens';
+import { useToday } from '@/features/common/clock';
 import { useI18n } from '@/i18n/useI18n';
-import { useToday } from '../common/clock';
 import { CompoundRow } from './CompoundRow';
 import type { CompoundWithSchedules } from './useCompounds';
 

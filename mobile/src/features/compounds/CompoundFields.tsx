@@ -12,10 +12,10 @@ import { Card } from '@/design/Card';
 import { DropdownField } from '@/design/Dropdown';
 import { FieldRow } from '@/design/Field';
 import { Notice } from '@/design/Notice';
+import { FormNoteCard, FormTextField } from '@/features/common/forms/textFields';
+import { useField } from '@/features/common/forms/useField';
+import { RotationZonesPicker } from '@/features/doses/RotationZonesPicker';
 import { useI18n } from '@/i18n/useI18n';
-import { FormNoteCard, FormTextField } from '../common/forms/textFields';
-import { useField } from '../common/forms/useField';
-import { RotationZonesPicker } from '../doses/RotationZonesPicker';
 
 interface CompoundFieldsProps {
   nameHint?: string;

@@ -3,10 +3,10 @@ import Archive from 'lucide-react-native/icons/archive';
 import type { ReactElement } from 'react';
 import { IconTile } from '@/design/IconTile';
 import { ItemRow } from '@/design/ItemRow';
+import { useToday } from '@/features/common/clock';
+import { CompoundIcon } from '@/features/common/CompoundIcon';
+import { formatSchedules } from '@/features/schedules/scheduleSummary';
 import { useI18n } from '@/i18n/useI18n';
-import { useToday } from '../common/clock';
-import { CompoundIcon } from '../common/CompoundIcon';
-import { formatSchedules } from '../schedules/scheduleSummary';
 import type { CompoundWithSchedules } from './useCompounds';
 
 /** Opens the compound's screen. */

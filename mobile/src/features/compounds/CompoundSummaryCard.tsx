@@ -8,9 +8,9 @@ import { Column, Row } from '@/design/Layout';
 import { Numeral } from '@/design/Numeral';
 import { Pill } from '@/design/Pill';
 import { Text } from '@/design/Text';
+import { useNow } from '@/features/common/clock';
+import { CompoundIcon } from '@/features/common/CompoundIcon';
 import { useI18n } from '@/i18n/useI18n';
-import { useNow } from '../common/clock';
-import { CompoundIcon } from '../common/CompoundIcon';
 
 interface CompoundSummaryCardProps {
   compound: Compound;

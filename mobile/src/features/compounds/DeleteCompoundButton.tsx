@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import type { Compound } from '@/core/model';
 import { deleteCompound } from '@/db/compounds';
 import { Button } from '@/design/Button';
+import { ConfirmSheet } from '@/features/common/ConfirmSheet';
+import { useLogbookMutation } from '@/features/common/useLogbookMutation';
 import { useI18n } from '@/i18n/useI18n';
-import { ConfirmSheet } from '../common/ConfirmSheet';
-import { useLogbookMutation } from '../common/useLogbookMutation';
 
 interface DeleteCompoundButtonProps {
   compound: Compound;

@@ -2,12 +2,12 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { Compound } from '@/core/model';
 import { findCompound, isUnitLocked, saveCompound } from '@/db/compounds';
+import { EditorScreen } from '@/features/common/forms/EditorScreen';
+import { useEditor } from '@/features/common/forms/useEditor';
+import { useLogbookSnapshot } from '@/features/common/logbookQueries';
+import { QueryScreen } from '@/features/common/QueryContent';
+import { useLogbookMutation } from '@/features/common/useLogbookMutation';
 import { useI18n } from '@/i18n/useI18n';
-import { EditorScreen } from '../common/forms/EditorScreen';
-import { useEditor } from '../common/forms/useEditor';
-import { useLogbookSnapshot } from '../common/logbookQueries';
-import { QueryScreen } from '../common/QueryContent';
-import { useLogbookMutation } from '../common/useLogbookMutation';
 import { CompoundFields } from './CompoundFields';
 import { createCompoundSchema, type CompoundValues } from './compoundForm';
 

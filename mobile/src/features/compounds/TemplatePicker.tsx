@@ -18,8 +18,8 @@ import { Text } from '@/design/Text';
 import { createThemedStyles } from '@/design/theme';
 import { radius, spacing } from '@/design/tokens';
 import { Touchable } from '@/design/Touchable';
+import { CompoundIcon } from '@/features/common/CompoundIcon';
 import { useI18n } from '@/i18n/useI18n';
-import { CompoundIcon } from '../common/CompoundIcon';
 
 interface TemplatePickerProps {
   initialCategory: TemplateCategory;

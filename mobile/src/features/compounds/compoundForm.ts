@@ -12,8 +12,8 @@ import {
   type CompoundCategory,
 } from '@/core/model';
 import { SITE_ZONES } from '@/core/siteZones';
+import { createNameSchema, createNoteSchema } from '@/features/common/forms/fieldSchemas';
 import type { I18n } from '@/i18n/createI18n';
-import { createNameSchema, createNoteSchema } from '../common/forms/fieldSchemas';
 
 export type CompoundValues = Omit<Compound, 'id' | 'archived' | 'createdAt'>;
 

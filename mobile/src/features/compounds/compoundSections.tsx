@@ -7,10 +7,10 @@ import { CardList } from '@/design/Card';
 import { EmptySection } from '@/design/EmptyState';
 import { SectionHeading } from '@/design/Heading';
 import { ItemRow } from '@/design/ItemRow';
+import { OlderEntriesRow } from '@/features/common/OlderEntriesRow';
+import { DoseLogRow } from '@/features/doses/DoseLogRow';
+import { ScheduleCard } from '@/features/schedules/ScheduleCard';
 import { useI18n } from '@/i18n/useI18n';
-import { OlderEntriesRow } from '../common/OlderEntriesRow';
-import { DoseLogRow } from '../doses/DoseLogRow';
-import { ScheduleCard } from '../schedules/ScheduleCard';
 
 export function SchedulesSection({
   overview,

@@ -3,7 +3,7 @@ import type { Compound } from '@/core/model';
 import type { ScheduleDetails } from '@/core/scheduleDetails';
 import { listCompounds } from '@/db/compounds';
 import { listSchedules } from '@/db/schedules';
-import { useLogbookQuery } from '../common/logbookQueries';
+import { useLogbookQuery } from '@/features/common/logbookQueries';
 
 export interface CompoundWithSchedules extends Compound {
   schedules: ScheduleDetails[];

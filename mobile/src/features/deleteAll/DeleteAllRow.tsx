@@ -4,14 +4,14 @@ import { IconTile } from '@/design/IconTile';
 import { ItemRow } from '@/design/ItemRow';
 import { Notice } from '@/design/Notice';
 import { TextField } from '@/design/TextField';
+import { useProgressTask } from '@/features/archive/useProgressTask';
+import { ConfirmSheet } from '@/features/common/ConfirmSheet';
+import { useNotifyLogbookChanged } from '@/features/common/logbookChanges';
+import { logError } from '@/features/common/logError';
+import { useReportFailure, useShowToast } from '@/features/common/toasts';
+import { useServices } from '@/features/common/useServices';
+import { refreshEntitlement } from '@/features/pro/entitlement';
 import { useI18n } from '@/i18n/useI18n';
-import { useProgressTask } from '../archive/useProgressTask';
-import { ConfirmSheet } from '../common/ConfirmSheet';
-import { useNotifyLogbookChanged } from '../common/logbookChanges';
-import { logError } from '../common/logError';
-import { useReportFailure, useShowToast } from '../common/toasts';
-import { useServices } from '../common/useServices';
-import { refreshEntitlement } from '../pro/entitlement';
 import { deleteAllData } from './deleteAllData';
 
 export function DeleteAllRow(): ReactElement {

@@ -1,6 +1,3 @@
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { buildDoseLog } from '@cadra/dev/testing/builders';
 import {
   buildLogbookTables,
@@ -9,6 +6,9 @@ import {
   storeLogbook,
 } from '@cadra/dev/testing/logbookSamples';
 import { sql } from 'drizzle-orm';
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { deleteAllData } from './deleteAllData';
 
 let services;

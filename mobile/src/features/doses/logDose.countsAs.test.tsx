@@ -1,7 +1,7 @@
 import { buildCompound, buildDoseLog, buildSchedule } from '@cadra/dev/testing/builders';
 import { listDoseLogs } from '@cadra/dev/testing/doseRows';
-import { renderWithRows } from '@cadra/dev/testing/renderWithRows';
 import { fillField, pickDateTime, pressControl } from '@cadra/dev/testing/renderApp';
+import { renderWithRows } from '@cadra/dev/testing/renderWithRows';
 import { screen } from '@testing-library/react-native';
 
 const url = '/doses/new';

@@ -1,6 +1,5 @@
 import { buildCompound, buildDoseLog, buildSchedule } from '@cadra/dev/testing/builders';
 import { listDoseLogs } from '@cadra/dev/testing/doseRows';
-import { renderWithRows } from '@cadra/dev/testing/renderWithRows';
 import {
   advanceTime,
   fillField,
@@ -9,6 +8,7 @@ import {
   pressControl,
   selectOption,
 } from '@cadra/dev/testing/renderApp';
+import { renderWithRows } from '@cadra/dev/testing/renderWithRows';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { sql } from 'drizzle-orm';
 

@@ -2,9 +2,9 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useState, type ReactElement } from 'react';
 import { IconTile } from '@/design/IconTile';
 import { ItemRow } from '@/design/ItemRow';
+import { ShareFileSheet } from '@/features/archive/ShareFileSheet';
+import { useServices } from '@/features/common/useServices';
 import { useI18n } from '@/i18n/useI18n';
-import { ShareFileSheet } from '../archive/ShareFileSheet';
-import { useServices } from '../common/useServices';
 import { writeCsvExport } from './writeCsvExport';
 
 export function CsvExportRow(): ReactElement {

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { deleteOrphanedPhotos } from '../backup/deleteOrphanedPhotos';
-import { logError } from '../common/logError';
-import { useServices } from '../common/useServices';
+import { deleteOrphanedPhotos } from '@/features/backup/deleteOrphanedPhotos';
+import { logError } from '@/features/common/logError';
+import { useServices } from '@/features/common/useServices';
 
 /**
  * Deletes the files that the previous session left behind. A shared file is kept until then,

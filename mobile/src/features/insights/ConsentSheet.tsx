@@ -8,9 +8,9 @@ import { IconTile } from '@/design/IconTile';
 import { Column, Row } from '@/design/Layout';
 import { Sheet, type SheetProps } from '@/design/Sheet';
 import { Text } from '@/design/Text';
+import { ConfirmSheet } from '@/features/common/ConfirmSheet';
+import { useUpdateSettings } from '@/features/common/useLogbookMutation';
 import { useI18n } from '@/i18n/useI18n';
-import { ConfirmSheet } from '../common/ConfirmSheet';
-import { useUpdateSettings } from '../common/useLogbookMutation';
 import { RequestPreview } from './RequestPreview';
 
 type DisclosureSheetProps = Pick<SheetProps, 'isVisible' | 'onClose'>;

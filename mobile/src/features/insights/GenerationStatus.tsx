@@ -8,8 +8,8 @@ import { Notice } from '@/design/Notice';
 import { ProgressBar } from '@/design/ProgressBar';
 import { Text } from '@/design/Text';
 import { useAnnouncement } from '@/design/useAnnouncement';
+import { useNow } from '@/features/common/clock';
 import { useI18n } from '@/i18n/useI18n';
-import { useNow } from '../common/clock';
 import type { GenerationState } from './useInsightGeneration';
 
 interface GenerationStatusProps {

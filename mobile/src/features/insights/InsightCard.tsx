@@ -10,9 +10,9 @@ import { Icon } from '@/design/Icon';
 import { IconTile } from '@/design/IconTile';
 import { Column, Row } from '@/design/Layout';
 import { Text } from '@/design/Text';
+import { useToday } from '@/features/common/clock';
+import { useLogbookMutation } from '@/features/common/useLogbookMutation';
 import { useI18n } from '@/i18n/useI18n';
-import { useToday } from '../common/clock';
-import { useLogbookMutation } from '../common/useLogbookMutation';
 import { InsightMarkdown } from './InsightMarkdown';
 
 export function InsightCard({ insight }: { insight: Insight }): ReactElement {

@@ -5,10 +5,10 @@ import { getRecordedDate } from '@/core/calendar';
 import { updateSettings } from '@/db/settings';
 import { IconTile } from '@/design/IconTile';
 import { SwitchRow } from '@/design/SwitchRow';
+import { useLogbookMutation } from '@/features/common/useLogbookMutation';
+import { useHasPro } from '@/features/common/useProAccess';
+import { useSettings } from '@/features/common/useSettings';
 import { useI18n } from '@/i18n/useI18n';
-import { useLogbookMutation } from '../common/useLogbookMutation';
-import { useHasPro } from '../common/useProAccess';
-import { useSettings } from '../common/useSettings';
 import { ConsentSheet } from './ConsentSheet';
 
 /** Consent can be withdrawn without Pro, and given with Pro only. */

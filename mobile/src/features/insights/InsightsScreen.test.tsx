@@ -1,10 +1,10 @@
+import { sql } from 'drizzle-orm';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { addDays } from '@/core/calendar';
 import { readInsightPage, saveInsight } from '@/db/insights';
 import { insertRows } from '@/db/rows';
 import { checkIns, compounds, doseLogs } from '@/db/schema';
 import { readSettings, updateSettings } from '@/db/settings';
-import { sql } from 'drizzle-orm';
 import { buildCheckIn, buildCompound, buildDoseLog } from '../../../../dev/testing/builders';
 import {
   advanceTime,

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
+import { TabScreen } from '@/features/common/TabScreen';
+import { useHasPro } from '@/features/common/useProAccess';
+import { UpgradePrompt } from '@/features/pro/UpgradePrompt';
 import { useI18n } from '@/i18n/useI18n';
-import { TabScreen } from '../common/TabScreen';
-import { useHasPro } from '../common/useProAccess';
-import { UpgradePrompt } from '../pro/UpgradePrompt';
 import { InsightList } from './InsightList';
 
 export function InsightsScreen(): ReactElement {

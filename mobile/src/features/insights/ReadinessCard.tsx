@@ -15,8 +15,8 @@ import { Column } from '@/design/Layout';
 import { Pill } from '@/design/Pill';
 import { Text } from '@/design/Text';
 import { spacing } from '@/design/tokens';
+import { useToday } from '@/features/common/clock';
 import { useI18n } from '@/i18n/useI18n';
-import { useToday } from '../common/clock';
 
 /** The "too little data" state: what is missing, with a way to add it. */
 export function ReadinessCard({ series }: { series: InsightsSeries }): ReactElement {

@@ -7,10 +7,10 @@ import { Column, Row } from '@/design/Layout';
 import { Text } from '@/design/Text';
 import { createThemedStyles } from '@/design/theme';
 import { radius, spacing } from '@/design/tokens';
+import { QueryContent } from '@/features/common/QueryContent';
+import { useServices } from '@/features/common/useServices';
 import type { Translate } from '@/i18n/catalogTypes';
 import { useI18n } from '@/i18n/useI18n';
-import { QueryContent } from '../common/QueryContent';
-import { useServices } from '../common/useServices';
 import { buildInsightsRequest } from './buildInsightsRequest';
 import { useInsightsPayload } from './useInsightsPayload';
 

@@ -6,12 +6,12 @@ import type { Insight } from '@/core/model';
 import { convertFromKg } from '@/core/weightUnits';
 import { saveInsight } from '@/db/insights';
 import { readSettings } from '@/db/settings';
+import { useReportFailure } from '@/features/common/toasts';
+import { useLogbookMutation } from '@/features/common/useLogbookMutation';
+import { useServices } from '@/features/common/useServices';
+import { useWeightFormat } from '@/features/weight/useWeightFormat';
 import { useI18n } from '@/i18n/useI18n';
 import type { InsightsClient, InsightsFailure } from '@/services/insights/InsightsClient';
-import { useReportFailure } from '../common/toasts';
-import { useLogbookMutation } from '../common/useLogbookMutation';
-import { useServices } from '../common/useServices';
-import { useWeightFormat } from '../weight/useWeightFormat';
 import { buildInsightsRequest } from './buildInsightsRequest';
 
 export type GenerationState =

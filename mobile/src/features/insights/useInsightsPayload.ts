@@ -1,10 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { buildInsightsPayload, type InsightsPayload } from '@/core/insightsPayload';
 import { readInsightRecords } from '@/db/insightRecords';
+import { useToday } from '@/features/common/clock';
+import { useLogbookQuery } from '@/features/common/logbookQueries';
+import { getMarkerName } from '@/features/labs/getMarkerName';
 import { useI18n } from '@/i18n/useI18n';
-import { useToday } from '../common/clock';
-import { useLogbookQuery } from '../common/logbookQueries';
-import { getMarkerName } from '../labs/getMarkerName';
 
 export function useInsightsPayload(): UseQueryResult<InsightsPayload> {
   const { t, language } = useI18n();

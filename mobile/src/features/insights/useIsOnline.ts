@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { logError } from '../common/logError';
-import { useOnForeground } from '../common/useOnForeground';
-import { useServices } from '../common/useServices';
+import { logError } from '@/features/common/logError';
+import { useOnForeground } from '@/features/common/useOnForeground';
+import { useServices } from '@/features/common/useServices';
 
 export function useIsOnline(): boolean {
   const { connectivity } = useServices();

@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { deleteLabResult, saveLabResult } from '@/db/labResults';
 import { Button } from '@/design/Button';
 import { Card } from '@/design/Card';
+import { useToday } from '@/features/common/clock';
+import { FormDateField } from '@/features/common/forms/dateFields';
+import { EditorScreen } from '@/features/common/forms/EditorScreen';
+import { FormNoteCard } from '@/features/common/forms/textFields';
+import { useEditor } from '@/features/common/forms/useEditor';
+import { useLogbookMutation } from '@/features/common/useLogbookMutation';
+import { useServices } from '@/features/common/useServices';
 import { useI18n } from '@/i18n/useI18n';
-import { useToday } from '../common/clock';
-import { FormDateField } from '../common/forms/dateFields';
-import { EditorScreen } from '../common/forms/EditorScreen';
-import { FormNoteCard } from '../common/forms/textFields';
-import { useEditor } from '../common/forms/useEditor';
-import { useLogbookMutation } from '../common/useLogbookMutation';
-import { useServices } from '../common/useServices';
 import { getMarkerName } from './getMarkerName';
 import {
   createLabSchema,

@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { findLabResult, listLatestLabResults } from '@/db/labResults';
+import { useToday } from '@/features/common/clock';
+import { useLogbookQuery, useLogbookSnapshot } from '@/features/common/logbookQueries';
+import { QueryScreen } from '@/features/common/QueryContent';
 import { useI18n } from '@/i18n/useI18n';
-import { useToday } from '../common/clock';
-import { useLogbookQuery, useLogbookSnapshot } from '../common/logbookQueries';
-import { QueryScreen } from '../common/QueryContent';
 import { LabEditor } from './LabEditor';
 import { createNewLabFields, getUnitFields, resolveMarker } from './labForm';
 

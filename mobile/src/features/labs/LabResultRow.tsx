@@ -8,8 +8,8 @@ import { Pill } from '@/design/Pill';
 import { Text } from '@/design/Text';
 import { spacing } from '@/design/tokens';
 import { useIsLargeText } from '@/design/useIsLargeText';
+import { useHasPro } from '@/features/common/useProAccess';
 import { useI18n } from '@/i18n/useI18n';
-import { useHasPro } from '../common/useProAccess';
 import { formatLabValue } from './formatLabValue';
 
 type LabResultRowProps = LabListItem & Pick<ItemRowProps, 'title' | 'subtitle' | 'onPress'>;

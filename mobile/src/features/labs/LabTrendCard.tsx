@@ -10,10 +10,10 @@ import { Column, Row } from '@/design/Layout';
 import { Notice } from '@/design/Notice';
 import { Numeral } from '@/design/Numeral';
 import { Text } from '@/design/Text';
+import { ChangePill } from '@/features/charts/ChangePill';
+import { useLogbookQuery } from '@/features/common/logbookQueries';
+import { QueryContent } from '@/features/common/QueryContent';
 import { useI18n } from '@/i18n/useI18n';
-import { ChangePill } from '../charts/ChangePill';
-import { useLogbookQuery } from '../common/logbookQueries';
-import { QueryContent } from '../common/QueryContent';
 import { LabTrendChart } from './LabTrendChart';
 
 export function LabTrendCard({ marker }: { marker: string }): ReactElement {

@@ -3,8 +3,8 @@ import type { LabTrendPoint } from '@/core/labTrend';
 import { isSameLabUnit } from '@/core/labUnits';
 import type { PointDescription } from '@/design/charts/ChartMarkers';
 import { TimeSeriesChart } from '@/design/charts/TimeSeriesChart';
+import { useAxisFormat } from '@/features/charts/useAxisFormat';
 import { useI18n } from '@/i18n/useI18n';
-import { useAxisFormat } from '../charts/useAxisFormat';
 import { formatLabValue } from './formatLabValue';
 
 /** `points` is oldest first, and in the unit of its last result. */

@@ -3,9 +3,9 @@ import { useWatch } from 'react-hook-form';
 import { listMarkerUnits } from '@/core/labMarkers';
 import { DropdownField } from '@/design/Dropdown';
 import { FieldRow } from '@/design/Field';
+import { FormDecimalField, FormTextField } from '@/features/common/forms/textFields';
+import { useField } from '@/features/common/forms/useField';
 import { useI18n } from '@/i18n/useI18n';
-import { FormDecimalField, FormTextField } from '../common/forms/textFields';
-import { useField } from '../common/forms/useField';
 import type { LabFields } from './labForm';
 
 const OTHER_UNIT = 'other';

@@ -8,8 +8,8 @@ import { DropdownField } from '@/design/Dropdown';
 import { Column } from '@/design/Layout';
 import { TextField } from '@/design/TextField';
 import { spacing } from '@/design/tokens';
+import { useField } from '@/features/common/forms/useField';
 import { useI18n } from '@/i18n/useI18n';
-import { useField } from '../common/forms/useField';
 import { getMarkerName } from './getMarkerName';
 import {
   getDefaultUnit,

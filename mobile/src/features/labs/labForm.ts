@@ -9,15 +9,15 @@ import {
 import { findListedUnit } from '@/core/labUnits';
 import { MAX_NAME_LENGTH } from '@/core/limits';
 import type { LabResult } from '@/core/model';
-import type { Translate } from '@/i18n/catalogTypes';
-import type { I18n } from '@/i18n/createI18n';
 import {
   createDecimalSchema,
   createNoteSchema,
   createPastDateSchema,
   createTextSchema,
   validateMagnitude,
-} from '../common/forms/fieldSchemas';
+} from '@/features/common/forms/fieldSchemas';
+import type { Translate } from '@/i18n/catalogTypes';
+import type { I18n } from '@/i18n/createI18n';
 import { getMarkerName } from './getMarkerName';
 
 export type LabValues = Omit<LabResult, 'id'>;

@@ -1,9 +1,9 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LockedContext } from '@/design/LockedContext';
-import { logError } from '../common/logError';
-import { useServices } from '../common/useServices';
-import { useSettings } from '../common/useSettings';
+import { logError } from '@/features/common/logError';
+import { useServices } from '@/features/common/useServices';
+import { useSettings } from '@/features/common/useSettings';
 import { LockOverlay } from './LockOverlay';
 import { UnlockPanel } from './UnlockPanel';
 import { AuthenticateContext, useAppLock } from './useAppLock';

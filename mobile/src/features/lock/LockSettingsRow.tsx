@@ -2,10 +2,10 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactElement } from 'react';
 import { IconTile } from '@/design/IconTile';
 import { SwitchRow } from '@/design/SwitchRow';
+import { useShowToast } from '@/features/common/toasts';
+import { useUpdateSettings } from '@/features/common/useLogbookMutation';
+import { useSettings } from '@/features/common/useSettings';
 import { useI18n } from '@/i18n/useI18n';
-import { useShowToast } from '../common/toasts';
-import { useUpdateSettings } from '../common/useLogbookMutation';
-import { useSettings } from '../common/useSettings';
 import { useAuthenticate } from './useAppLock';
 
 export function LockSettingsRow(): ReactElement {

@@ -9,9 +9,9 @@ import { Column } from '@/design/Layout';
 import { Notice } from '@/design/Notice';
 import { Text } from '@/design/Text';
 import { spacing } from '@/design/tokens';
+import { useUpdateSettings } from '@/features/common/useLogbookMutation';
 import { useI18n } from '@/i18n/useI18n';
 import type { AuthenticationResult } from '@/services/authentication/Authenticator';
-import { useUpdateSettings } from '../common/useLogbookMutation';
 import type { Authenticate } from './useAppLock';
 
 interface UnlockPanelProps {

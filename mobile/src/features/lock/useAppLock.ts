@@ -6,8 +6,8 @@ import {
   type ClockReading,
   type LockState,
 } from '@/core/appLock';
+import { useServices } from '@/features/common/useServices';
 import type { AuthenticationResult } from '@/services/authentication/Authenticator';
-import { useServices } from '../common/useServices';
 
 export type Authenticate = (promptMessage: string) => Promise<AuthenticationResult>;
 

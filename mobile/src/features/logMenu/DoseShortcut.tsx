@@ -12,8 +12,8 @@ import { Text } from '@/design/Text';
 import { useTheme } from '@/design/theme';
 import { radius, spacing } from '@/design/tokens';
 import { Touchable } from '@/design/Touchable';
+import { useToday } from '@/features/common/clock';
 import { useI18n } from '@/i18n/useI18n';
-import { useToday } from '../common/clock';
 import type { LatestEntries } from './useLatestEntries';
 
 export function DoseShortcut({ dose }: Pick<LatestEntries, 'dose'>): ReactElement {

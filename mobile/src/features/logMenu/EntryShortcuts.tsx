@@ -12,10 +12,10 @@ import { IconTile } from '@/design/IconTile';
 import { Column, EqualColumns, Row } from '@/design/Layout';
 import { Pill } from '@/design/Pill';
 import { Text } from '@/design/Text';
+import { useToday } from '@/features/common/clock';
+import { useHasPro } from '@/features/common/useProAccess';
+import { useWeightFormat } from '@/features/weight/useWeightFormat';
 import { useI18n } from '@/i18n/useI18n';
-import { useToday } from '../common/clock';
-import { useHasPro } from '../common/useProAccess';
-import { useWeightFormat } from '../weight/useWeightFormat';
 import type { LatestEntries } from './useLatestEntries';
 
 export function EntryShortcuts({ latest }: { latest: LatestEntries }): ReactElement {

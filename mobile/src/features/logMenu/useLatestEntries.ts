@@ -5,9 +5,9 @@ import { findCompound } from '@/db/compounds';
 import { findLatestDose } from '@/db/doseLogs';
 import { findLatestLabResult } from '@/db/labResults';
 import { findLatestWeightEntry } from '@/db/weightEntries';
-import { useToday } from '../common/clock';
-import { useLogbookQuery } from '../common/logbookQueries';
-import { useHistoryStartDate } from '../common/useProAccess';
+import { useToday } from '@/features/common/clock';
+import { useLogbookQuery } from '@/features/common/logbookQueries';
+import { useHistoryStartDate } from '@/features/common/useProAccess';
 
 export interface LatestEntries {
   dose: { doseLog: DoseLog; compound: Compound } | null;

@@ -9,9 +9,9 @@ import { Column, Row } from '@/design/Layout';
 import { ScreenFrame } from '@/design/ScreenFrame';
 import { Text } from '@/design/Text';
 import { spacing } from '@/design/tokens';
+import { useUpdateSettings } from '@/features/common/useLogbookMutation';
+import { useSettings } from '@/features/common/useSettings';
 import { useI18n } from '@/i18n/useI18n';
-import { useUpdateSettings } from '../common/useLogbookMutation';
-import { useSettings } from '../common/useSettings';
 import { ProtocolDrawing } from './ProtocolDrawing';
 import { RestoreLink } from './RestoreLink';
 

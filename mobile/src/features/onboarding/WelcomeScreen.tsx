@@ -15,9 +15,9 @@ import { Column, Row } from '@/design/Layout';
 import { MaxFontScaleContext, Text } from '@/design/Text';
 import { createThemedStyles, useTheme } from '@/design/theme';
 import { MAX_PINNED_FONT_SCALE, spacing } from '@/design/tokens';
+import { useUpdateSettings } from '@/features/common/useLogbookMutation';
+import { useSettings } from '@/features/common/useSettings';
 import { useI18n } from '@/i18n/useI18n';
-import { useUpdateSettings } from '../common/useLogbookMutation';
-import { useSettings } from '../common/useSettings';
 import { RestoreLink } from './RestoreLink';
 import { WelcomeDrawing } from './WelcomeDrawing';
 

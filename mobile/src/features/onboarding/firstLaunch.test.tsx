@@ -1,6 +1,6 @@
 import { launchApp, pressControl, renderApp } from '@cadra/dev/testing/renderApp';
-import { screen } from 'expo-router/testing-library';
 import { router } from 'expo-router';
+import { screen } from 'expo-router/testing-library';
 import { readSettings } from '@/db/settings';
 
 async function acceptDisclaimer() {

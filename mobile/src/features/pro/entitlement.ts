@@ -2,8 +2,8 @@ import { toRecordedDateTime } from '@/core/calendar';
 import { hasProAccess } from '@/core/proAccess';
 import type { Database } from '@/db/database';
 import { updateSettings } from '@/db/settings';
+import { logError } from '@/features/common/logError';
 import type { Billing, Entitlement } from '@/services/billing/Billing';
-import { logError } from '../common/logError';
 
 interface EntitlementServices {
   database: Database;

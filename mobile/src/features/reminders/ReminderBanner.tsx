@@ -1,10 +1,10 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
 import { Notice } from '@/design/Notice';
+import { useNotifyLogbookChanged } from '@/features/common/logbookChanges';
+import { useReportFailure } from '@/features/common/toasts';
+import { useServices } from '@/features/common/useServices';
 import { useI18n } from '@/i18n/useI18n';
-import { useNotifyLogbookChanged } from '../common/logbookChanges';
-import { useReportFailure } from '../common/toasts';
-import { useServices } from '../common/useServices';
 import { useReminderPermission, useRequestReminderPermission } from './useReminderPermission';
 import { useHasReminderSyncFailed } from './useReminderSync';
 

@@ -5,11 +5,11 @@ import { Divider } from '@/design/Card';
 import { IconTile } from '@/design/IconTile';
 import { ItemRow } from '@/design/ItemRow';
 import { SwitchRow } from '@/design/SwitchRow';
+import { useReportFailure } from '@/features/common/toasts';
+import { useUpdateSettings } from '@/features/common/useLogbookMutation';
+import { useServices } from '@/features/common/useServices';
+import { useSettings } from '@/features/common/useSettings';
 import { useI18n } from '@/i18n/useI18n';
-import { useReportFailure } from '../common/toasts';
-import { useUpdateSettings } from '../common/useLogbookMutation';
-import { useServices } from '../common/useServices';
-import { useSettings } from '../common/useSettings';
 
 export function ReminderSettingsRows(): ReactElement {
   const { t } = useI18n();

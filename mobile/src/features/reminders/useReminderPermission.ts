@@ -1,8 +1,8 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useReportFailure } from '@/features/common/toasts';
+import { useServices } from '@/features/common/useServices';
 import { useI18n } from '@/i18n/useI18n';
 import type { NotificationPermission } from '@/services/notifications/NotificationScheduler';
-import { useReportFailure } from '../common/toasts';
-import { useServices } from '../common/useServices';
 
 const PERMISSION_QUERY_KEY = ['reminderPermission'];
 

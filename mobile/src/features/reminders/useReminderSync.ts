@@ -1,10 +1,10 @@
 import { useMutation, useMutationState } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import { useOnLogbookChange } from '@/features/common/logbookChanges';
+import { logError } from '@/features/common/logError';
+import { useOnForeground } from '@/features/common/useOnForeground';
+import { useServices } from '@/features/common/useServices';
 import { useI18n } from '@/i18n/useI18n';
-import { useOnLogbookChange } from '../common/logbookChanges';
-import { logError } from '../common/logError';
-import { useOnForeground } from '../common/useOnForeground';
-import { useServices } from '../common/useServices';
 import { createReminderApplier } from './createReminderApplier';
 import { createReminderTexts } from './createReminderTexts';
 import { useReminderPermission } from './useReminderPermission';

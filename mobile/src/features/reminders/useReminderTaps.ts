@@ -3,9 +3,9 @@ import { use, useEffect, useEffectEvent } from 'react';
 import { getReminderIdentifier } from '@/core/reminderPlan';
 import { readTodayOverview } from '@/db/todayOverview';
 import { LockedContext } from '@/design/LockedContext';
-import { useReportFailure } from '../common/toasts';
-import { useServices } from '../common/useServices';
-import { getLogDoseHref } from '../today/getLogDoseHref';
+import { useReportFailure } from '@/features/common/toasts';
+import { useServices } from '@/features/common/useServices';
+import { getLogDoseHref } from '@/features/today/getLogDoseHref';
 
 /** A tap opens Log Dose if its notification is for one dose that Today shows, and Today otherwise. */
 export function useReminderTaps(): void {

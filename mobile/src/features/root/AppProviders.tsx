@@ -4,11 +4,11 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { migrateDatabase } from '@/db/migrateDatabase';
 import { readSettings } from '@/db/settings';
 import { loadFonts } from '@/design/loadFonts';
+import { ClockProvider } from '@/features/common/clock';
+import { createQueryClient } from '@/features/common/logbookQueries';
+import { ToastProvider } from '@/features/common/toasts';
+import { ServicesContext } from '@/features/common/useServices';
 import type { CreateServices, Services } from '@/services/Services';
-import { ClockProvider } from '../common/clock';
-import { createQueryClient } from '../common/logbookQueries';
-import { ToastProvider } from '../common/toasts';
-import { ServicesContext } from '../common/useServices';
 import { StartupFailureScreen } from './failureScreens';
 import { LocaleProvider } from './LocaleProvider';
 

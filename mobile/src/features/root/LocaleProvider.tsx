@@ -1,10 +1,10 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { hasUnsavedChanges } from '@/features/common/forms/unsavedChanges';
+import { logError } from '@/features/common/logError';
+import { useOnForeground } from '@/features/common/useOnForeground';
+import { useServices } from '@/features/common/useServices';
 import { createI18n } from '@/i18n/createI18n';
 import { I18nContext } from '@/i18n/useI18n';
-import { hasUnsavedChanges } from '../common/forms/unsavedChanges';
-import { logError } from '../common/logError';
-import { useOnForeground } from '../common/useOnForeground';
-import { useServices } from '../common/useServices';
 
 /** Follows the device's language, formats and time zone, which can change in the background. */
 export function LocaleProvider({ children }: { children: ReactNode }): ReactElement {

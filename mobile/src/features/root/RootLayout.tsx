@@ -3,13 +3,13 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { useTheme } from '@/design/theme';
 import { useReducedMotion } from '@/design/useReducedMotion';
-import { ToastHost } from '../common/toasts';
-import { useSettings } from '../common/useSettings';
-import { ExportCacheCleanup } from '../export/ExportCacheCleanup';
-import { HealthSync } from '../health/HealthSync';
-import { LockGate } from '../lock/LockGate';
-import { EntitlementRefresh } from '../pro/EntitlementRefresh';
-import { ReminderSync } from '../reminders/ReminderSync';
+import { ToastHost } from '@/features/common/toasts';
+import { useSettings } from '@/features/common/useSettings';
+import { ExportCacheCleanup } from '@/features/export/ExportCacheCleanup';
+import { HealthSync } from '@/features/health/HealthSync';
+import { LockGate } from '@/features/lock/LockGate';
+import { EntitlementRefresh } from '@/features/pro/EntitlementRefresh';
+import { ReminderSync } from '@/features/reminders/ReminderSync';
 import { DoubleTapGuard } from './DoubleTapGuard';
 
 export function RootLayout(): ReactElement {

@@ -4,10 +4,10 @@ import type { ComponentProps, ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { EmptyState } from '@/design/EmptyState';
 import { ScreenFrame } from '@/design/ScreenFrame';
+import { NotFoundState } from '@/features/common/QueryContent';
 import { createTranslate } from '@/i18n/createTranslate';
 import { selectLanguage } from '@/i18n/languageSupport';
 import { useI18n } from '@/i18n/useI18n';
-import { NotFoundState } from '../common/QueryContent';
 
 /** Renders with no services and no router, so it reads the language and the insets itself. */
 export function StartupFailureScreen({ onRetry }: { onRetry: () => void }): ReactElement {

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { getScheduleStatus } from '@/core/scheduleStatus';
 import { listActiveSchedules } from '@/db/schedules';
 import { Notice } from '@/design/Notice';
+import { useToday } from '@/features/common/clock';
+import { useLogbookSnapshot } from '@/features/common/logbookQueries';
 import { useI18n } from '@/i18n/useI18n';
-import { useToday } from '../common/clock';
-import { useLogbookSnapshot } from '../common/logbookQueries';
 import { formatSchedule } from './scheduleSummary';
 
 /** A new schedule that is meant to replace a running one would double the compound's doses. */

@@ -4,8 +4,8 @@ import type { TrackingStart } from '@/db/scheduleWrites';
 import { Button } from '@/design/Button';
 import { Sheet } from '@/design/Sheet';
 import { Text } from '@/design/Text';
+import { useToday } from '@/features/common/clock';
 import { useI18n } from '@/i18n/useI18n';
-import { useToday } from '../common/clock';
 
 interface PastDosesSheetProps {
   isVisible: boolean;

@@ -8,10 +8,10 @@ import { Row } from '@/design/Layout';
 import { SegmentedControl } from '@/design/SegmentedControl';
 import { SwitchRow } from '@/design/SwitchRow';
 import { spacing } from '@/design/tokens';
+import { FormDateField, FormTimeField } from '@/features/common/forms/dateFields';
+import { FormDecimalField, FormTextField } from '@/features/common/forms/textFields';
+import { useField } from '@/features/common/forms/useField';
 import { useI18n } from '@/i18n/useI18n';
-import { FormDateField, FormTimeField } from '../common/forms/dateFields';
-import { FormDecimalField, FormTextField } from '../common/forms/textFields';
-import { useField } from '../common/forms/useField';
 import { WeekdayPicker } from './WeekdayPicker';
 
 interface RecurrenceCardProps {

@@ -17,10 +17,10 @@ import { Card } from '@/design/Card';
 import { IconTile } from '@/design/IconTile';
 import { ItemRow } from '@/design/ItemRow';
 import { spacing } from '@/design/tokens';
+import { useToday } from '@/features/common/clock';
+import { useLogbookMutation } from '@/features/common/useLogbookMutation';
 import type { I18n } from '@/i18n/createI18n';
 import { useI18n } from '@/i18n/useI18n';
-import { useToday } from '../common/clock';
-import { useLogbookMutation } from '../common/useLogbookMutation';
 import { formatSchedule } from './scheduleSummary';
 import { TitrationRamp } from './TitrationRamp';
 

@@ -12,13 +12,13 @@ import {
   type ScheduleDraft,
   type TrackingStart,
 } from '@/db/scheduleWrites';
+import { useToday } from '@/features/common/clock';
+import { EditorScreen } from '@/features/common/forms/EditorScreen';
+import { useEditor } from '@/features/common/forms/useEditor';
+import { useLogbookMutation } from '@/features/common/useLogbookMutation';
+import { useServices } from '@/features/common/useServices';
+import { useRequestReminderPermission } from '@/features/reminders/useReminderPermission';
 import { useI18n } from '@/i18n/useI18n';
-import { useToday } from '../common/clock';
-import { EditorScreen } from '../common/forms/EditorScreen';
-import { useEditor } from '../common/forms/useEditor';
-import { useLogbookMutation } from '../common/useLogbookMutation';
-import { useServices } from '../common/useServices';
-import { useRequestReminderPermission } from '../reminders/useReminderPermission';
 import { OtherSchedulesNotice } from './OtherSchedulesNotice';
 import { PastDosesSheet } from './PastDosesSheet';
 import { RecurrenceCard } from './RecurrenceCard';

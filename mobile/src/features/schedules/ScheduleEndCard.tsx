@@ -6,9 +6,9 @@ import { Card } from '@/design/Card';
 import { Icon } from '@/design/Icon';
 import { SwitchRow } from '@/design/SwitchRow';
 import { spacing } from '@/design/tokens';
+import { FormDateField } from '@/features/common/forms/dateFields';
+import { useField } from '@/features/common/forms/useField';
 import { useI18n } from '@/i18n/useI18n';
-import { FormDateField } from '../common/forms/dateFields';
-import { useField } from '../common/forms/useField';
 import { ClearableFields } from './ClearableFields';
 
 interface ScheduleEndCardProps {

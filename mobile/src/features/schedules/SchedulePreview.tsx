@@ -11,8 +11,8 @@ import { Notice } from '@/design/Notice';
 import { Pill } from '@/design/Pill';
 import { Text } from '@/design/Text';
 import { spacing } from '@/design/tokens';
+import { useNow } from '@/features/common/clock';
 import { useI18n } from '@/i18n/useI18n';
-import { useNow } from '../common/clock';
 
 interface SchedulePreviewProps {
   /** `null` while the days are missing or invalid. */

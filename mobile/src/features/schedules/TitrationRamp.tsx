@@ -6,8 +6,8 @@ import type { TitrationStage } from '@/core/titration';
 import { Text } from '@/design/Text';
 import { createThemedStyles } from '@/design/theme';
 import { spacing } from '@/design/tokens';
+import { useToday } from '@/features/common/clock';
 import { useI18n } from '@/i18n/useI18n';
-import { useToday } from '../common/clock';
 
 const MIN_BAR_HEIGHT = 26;
 const MAX_BAR_HEIGHT = 58;

@@ -6,8 +6,8 @@ import { Text } from '@/design/Text';
 import { createThemedStyles } from '@/design/theme';
 import { MIN_TARGET_SIZE, radius } from '@/design/tokens';
 import { Touchable } from '@/design/Touchable';
+import { useField } from '@/features/common/forms/useField';
 import { useI18n } from '@/i18n/useI18n';
-import { useField } from '../common/forms/useField';
 import { listWeekdaysFrom } from './scheduleSummary';
 
 export function WeekdayPicker({ name }: { name: string }): ReactElement {

@@ -6,8 +6,8 @@ import { SCHEDULE_TYPES, type Compound, type Schedule } from '@/core/model';
 import type { AmountStep, Recurrence } from '@/core/occurrences';
 import type { ScheduleDetails } from '@/core/scheduleDetails';
 import { findStepDateError } from '@/core/titration';
+import { createAmountSchema } from '@/features/common/forms/fieldSchemas';
 import type { I18n } from '@/i18n/createI18n';
-import { createAmountSchema } from '../common/forms/fieldSchemas';
 
 type RecurrenceInput = Omit<Recurrence, 'intervalDays'> & { intervalDays: string };
 

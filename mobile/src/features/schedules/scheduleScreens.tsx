@@ -2,9 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { findCompound } from '@/db/compounds';
 import { findSchedule } from '@/db/schedules';
+import { useLogbookSnapshot } from '@/features/common/logbookQueries';
+import { QueryScreen } from '@/features/common/QueryContent';
 import { useI18n } from '@/i18n/useI18n';
-import { useLogbookSnapshot } from '../common/logbookQueries';
-import { QueryScreen } from '../common/QueryContent';
 import { ScheduleEditor } from './ScheduleEditor';
 
 export function NewScheduleScreen(): ReactElement {

@@ -7,9 +7,9 @@ import type { ReactElement } from 'react';
 import { getRecordedDate } from '@/core/calendar';
 import { CardList } from '@/design/Card';
 import { GroupHeading } from '@/design/Heading';
+import { StackScreen } from '@/features/common/StackScreen';
+import { useSettings } from '@/features/common/useSettings';
 import { useI18n } from '@/i18n/useI18n';
-import { StackScreen } from '../common/StackScreen';
-import { useSettings } from '../common/useSettings';
 import { PageIntroduction, TopicRow } from './textPage';
 
 const FIRST_LAUNCH_TOPICS = [

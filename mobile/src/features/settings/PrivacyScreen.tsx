@@ -9,9 +9,9 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { CardList } from '@/design/Card';
 import { GroupHeading } from '@/design/Heading';
+import { StackScreen } from '@/features/common/StackScreen';
+import { useServices } from '@/features/common/useServices';
 import { useI18n } from '@/i18n/useI18n';
-import { StackScreen } from '../common/StackScreen';
-import { useServices } from '../common/useServices';
 import { PageIntroduction, TopicRow } from './textPage';
 
 const TOPIC_ICONS = {

@@ -7,10 +7,10 @@ import { IconTile } from '@/design/IconTile';
 import { Text } from '@/design/Text';
 import { MIN_TARGET_SIZE, spacing } from '@/design/tokens';
 import { Touchable } from '@/design/Touchable';
+import { CompoundIcon } from '@/features/common/CompoundIcon';
+import { OptionSheet } from '@/features/common/OptionSheet';
+import { useCompounds } from '@/features/compounds/useCompounds';
 import { useI18n } from '@/i18n/useI18n';
-import { CompoundIcon } from '../common/CompoundIcon';
-import { OptionSheet } from '../common/OptionSheet';
-import { useCompounds } from '../compounds/useCompounds';
 
 const ALL_COMPOUNDS = 'all';
 

@@ -8,13 +8,13 @@ import type { TimelineEntry } from '@/db/timeline';
 import type { WeightListItem } from '@/db/weightEntries';
 import { IconTile } from '@/design/IconTile';
 import { ItemRow } from '@/design/ItemRow';
+import { CheckInRow } from '@/features/checkIns/CheckInRow';
+import { DoseLogRow } from '@/features/doses/DoseLogRow';
+import { formatLabValue } from '@/features/labs/formatLabValue';
+import { getMarkerName } from '@/features/labs/getMarkerName';
+import { PhotoTimelineRow } from '@/features/photos/PhotoTimelineRow';
+import { useWeightFormat } from '@/features/weight/useWeightFormat';
 import { useI18n } from '@/i18n/useI18n';
-import { CheckInRow } from '../checkIns/CheckInRow';
-import { DoseLogRow } from '../doses/DoseLogRow';
-import { formatLabValue } from '../labs/formatLabValue';
-import { getMarkerName } from '../labs/getMarkerName';
-import { PhotoTimelineRow } from '../photos/PhotoTimelineRow';
-import { useWeightFormat } from '../weight/useWeightFormat';
 
 export function TimelineRow({ entry }: { entry: TimelineEntry }): ReactElement {
   const { t } = useI18n();

@@ -7,8 +7,8 @@ import {
   type TimelineEntry,
   type TimelineType,
 } from '@/db/timeline';
-import { useLogbookPages, useLogbookQuery } from '../common/logbookQueries';
-import { useHasPro, useHistoryStartDate } from '../common/useProAccess';
+import { useLogbookPages, useLogbookQuery } from '@/features/common/logbookQueries';
+import { useHasPro, useHistoryStartDate } from '@/features/common/useProAccess';
 
 export interface TimelineSelection {
   type: TimelineType | 'all';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { getRecordedDate, type LocalDate } from '@/core/calendar';
 import type { CompoundDoseLog, DayDoses } from '@/core/dayDoses';
+import { useToday } from '@/features/common/clock';
+import { DoseLogRow } from '@/features/doses/DoseLogRow';
 import { useI18n } from '@/i18n/useI18n';
-import { useToday } from '../common/clock';
-import { DoseLogRow } from '../doses/DoseLogRow';
 import { DayCard } from './DayCard';
 
 function getLogDate({ doseLog }: CompoundDoseLog): LocalDate {

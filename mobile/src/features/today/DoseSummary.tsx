@@ -9,9 +9,9 @@ import { Numeral } from '@/design/Numeral';
 import { Text } from '@/design/Text';
 import { spacing } from '@/design/tokens';
 import { useIsLargeText } from '@/design/useIsLargeText';
+import { CompoundIcon } from '@/features/common/CompoundIcon';
+import { SiteThumbnail } from '@/features/doses/SiteThumbnail';
 import { useI18n } from '@/i18n/useI18n';
-import { CompoundIcon } from '../common/CompoundIcon';
-import { SiteThumbnail } from '../doses/SiteThumbnail';
 import { useDoseTexts } from './useDoseTexts';
 
 interface DoseSummaryProps {

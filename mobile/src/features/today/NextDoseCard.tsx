@@ -9,8 +9,8 @@ import { IconTile } from '@/design/IconTile';
 import { Column, Row } from '@/design/Layout';
 import { Pill } from '@/design/Pill';
 import { Text } from '@/design/Text';
+import { useToday } from '@/features/common/clock';
 import { useI18n } from '@/i18n/useI18n';
-import { useToday } from '../common/clock';
 import { DoseSummary } from './DoseSummary';
 import { useDoseTexts } from './useDoseTexts';
 

@@ -9,8 +9,8 @@ import { createThemedStyles } from '@/design/theme';
 import { MIN_TARGET_SIZE, radius, spacing } from '@/design/tokens';
 import { Touchable } from '@/design/Touchable';
 import { useIsLargeText } from '@/design/useIsLargeText';
+import { CompoundIcon } from '@/features/common/CompoundIcon';
 import { useI18n } from '@/i18n/useI18n';
-import { CompoundIcon } from '../common/CompoundIcon';
 import type { DoseActions } from './useDoseActions';
 import { useDoseTexts } from './useDoseTexts';
 

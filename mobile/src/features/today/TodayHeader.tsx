@@ -7,8 +7,8 @@ import { Button } from '@/design/Button';
 import { Column, Row } from '@/design/Layout';
 import { Text } from '@/design/Text';
 import { spacing } from '@/design/tokens';
+import { useToday } from '@/features/common/clock';
 import { useI18n } from '@/i18n/useI18n';
-import { useToday } from '../common/clock';
 
 export function TodayHeader({ date }: { date: LocalDate }): ReactElement {
   const { t, formatDate, formatDay, formatWeekday } = useI18n();

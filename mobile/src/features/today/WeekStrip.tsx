@@ -7,8 +7,8 @@ import { Text } from '@/design/Text';
 import { createThemedStyles } from '@/design/theme';
 import { darkColors, lightColors, spacing } from '@/design/tokens';
 import { Touchable } from '@/design/Touchable';
+import { useToday } from '@/features/common/clock';
 import { useI18n } from '@/i18n/useI18n';
-import { useToday } from '../common/clock';
 
 interface WeekStripProps {
   days: DayDoses[];

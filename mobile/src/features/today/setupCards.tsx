@@ -11,9 +11,9 @@ import { ItemRow } from '@/design/ItemRow';
 import { Row } from '@/design/Layout';
 import { Text } from '@/design/Text';
 import { spacing } from '@/design/tokens';
+import { CompoundIcon } from '@/features/common/CompoundIcon';
+import { useSettings } from '@/features/common/useSettings';
 import { useI18n } from '@/i18n/useI18n';
-import { CompoundIcon } from '../common/CompoundIcon';
-import { useSettings } from '../common/useSettings';
 
 function openScheduleEditor({ id: compoundId }: Compound): void {
   router.navigate({ pathname: '/schedules/new', params: { compoundId } });

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { useRef } from 'react';
 import { skipOccurrence } from '@/db/doseLogs';
 import type { ShownDose } from '@/db/todayOverview';
+import { useLogbookMutation } from '@/features/common/useLogbookMutation';
+import { useServices } from '@/features/common/useServices';
 import { useI18n } from '@/i18n/useI18n';
-import { useLogbookMutation } from '../common/useLogbookMutation';
-import { useServices } from '../common/useServices';
 import { getLogDoseHref } from './getLogDoseHref';
 
 const DOUBLE_TAP_MILLISECONDS = 500;

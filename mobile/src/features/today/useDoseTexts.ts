@@ -1,7 +1,7 @@
 import { isOverdue } from '@/core/dueDoses';
 import type { ShownDose } from '@/db/todayOverview';
+import { useNow, useToday } from '@/features/common/clock';
 import { useI18n } from '@/i18n/useI18n';
-import { useNow, useToday } from '../common/clock';
 
 export interface DoseTexts {
   isOverdue: boolean;

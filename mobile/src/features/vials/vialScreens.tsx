@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { readNewVialData, readVialData } from '@/db/vialOverview';
 import { toLocalDate } from '@/core/calendar';
+import { readNewVialData, readVialData } from '@/db/vialOverview';
 import { useLogbookSnapshot } from '@/features/common/logbookQueries';
 import { QueryScreen } from '@/features/common/QueryContent';
 import { useI18n } from '@/i18n/useI18n';

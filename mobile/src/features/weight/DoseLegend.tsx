@@ -8,9 +8,9 @@ import { Text } from '@/design/Text';
 import { useTheme } from '@/design/theme';
 import { MIN_TARGET_SIZE, radius, spacing } from '@/design/tokens';
 import { Touchable } from '@/design/Touchable';
+import { CompoundIcon } from '@/features/common/CompoundIcon';
+import { OptionSheet } from '@/features/common/OptionSheet';
 import { useI18n } from '@/i18n/useI18n';
-import { CompoundIcon } from '../common/CompoundIcon';
-import { OptionSheet } from '../common/OptionSheet';
 
 interface DoseLegendProps {
   compound: Compound;

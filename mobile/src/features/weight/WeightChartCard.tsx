@@ -5,11 +5,11 @@ import { listPeriodRanges, WEIGHT_PERIODS, type WeightPeriod } from '@/core/weig
 import { listChartCompounds } from '@/db/weightChart';
 import { Card } from '@/design/Card';
 import { SegmentedControl } from '@/design/SegmentedControl';
+import { useToday } from '@/features/common/clock';
+import { useLogbookQuery } from '@/features/common/logbookQueries';
+import { QueryContent } from '@/features/common/QueryContent';
+import { useHasPro } from '@/features/common/useProAccess';
 import { useI18n } from '@/i18n/useI18n';
-import { useToday } from '../common/clock';
-import { useLogbookQuery } from '../common/logbookQueries';
-import { QueryContent } from '../common/QueryContent';
-import { useHasPro } from '../common/useProAccess';
 import { DoseLegend } from './DoseLegend';
 import { WeightChartPager } from './WeightChartPager';
 

@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { findLatestWeightEntry, findWeightEntry } from '@/db/weightEntries';
+import { useLogbookSnapshot } from '@/features/common/logbookQueries';
+import { QueryScreen } from '@/features/common/QueryContent';
+import { useHistoryStartDate } from '@/features/common/useProAccess';
 import { useI18n } from '@/i18n/useI18n';
-import { useLogbookSnapshot } from '../common/logbookQueries';
-import { QueryScreen } from '../common/QueryContent';
-import { useHistoryStartDate } from '../common/useProAccess';
 import { WeightEditor } from './WeightEditor';
 
 export function NewWeightScreen(): ReactElement {

@@ -13,10 +13,10 @@ import { Column, Row } from '@/design/Layout';
 import { Text } from '@/design/Text';
 import { createThemedStyles, useTheme } from '@/design/theme';
 import { fontFamily, radius, spacing } from '@/design/tokens';
+import { useToday } from '@/features/common/clock';
+import { ReadingButtons } from '@/features/common/forms/DecimalInput';
+import { useField } from '@/features/common/forms/useField';
 import { useI18n } from '@/i18n/useI18n';
-import { useToday } from '../common/clock';
-import { ReadingButtons } from '../common/forms/DecimalInput';
-import { useField } from '../common/forms/useField';
 import { WeightUnitControl } from './WeightUnitControl';
 
 interface WeightFieldProps {

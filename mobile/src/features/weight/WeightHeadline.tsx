@@ -5,8 +5,8 @@ import type { WeightPeriod } from '@/core/weightChart';
 import { calculateWeightChange } from '@/core/weightUnits';
 import { Row } from '@/design/Layout';
 import { Numeral } from '@/design/Numeral';
+import { ChangePill } from '@/features/charts/ChangePill';
 import { useI18n } from '@/i18n/useI18n';
-import { ChangePill } from '../charts/ChangePill';
 import { useWeightChartData } from './useWeightChartData';
 import { useWeightFormat } from './useWeightFormat';
 

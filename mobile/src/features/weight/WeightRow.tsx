@@ -5,8 +5,8 @@ import { getRecordedDate, getRecordedTime } from '@/core/calendar';
 import type { WeightListItem } from '@/db/weightEntries';
 import { ItemRow } from '@/design/ItemRow';
 import { Text } from '@/design/Text';
+import { useToday } from '@/features/common/clock';
 import { useI18n } from '@/i18n/useI18n';
-import { useToday } from '../common/clock';
 import { useWeightFormat } from './useWeightFormat';
 
 export function WeightRow({ entry, previousEntry }: WeightListItem): ReactElement {

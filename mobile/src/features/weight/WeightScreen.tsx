@@ -6,13 +6,13 @@ import { findEarliestWeightEntry, readWeightPage, type WeightCursor } from '@/db
 import { IconButton } from '@/design/Button';
 import { CardSegment } from '@/design/Card';
 import { EmptyState } from '@/design/EmptyState';
+import { useLogbookPages, useLogbookQuery } from '@/features/common/logbookQueries';
+import { OlderEntriesRow } from '@/features/common/OlderEntriesRow';
+import { PagedList } from '@/features/common/PagedList';
+import { QueryContent } from '@/features/common/QueryContent';
+import { StackScreen } from '@/features/common/StackScreen';
+import { useHistoryStartDate } from '@/features/common/useProAccess';
 import { useI18n } from '@/i18n/useI18n';
-import { useLogbookPages, useLogbookQuery } from '../common/logbookQueries';
-import { OlderEntriesRow } from '../common/OlderEntriesRow';
-import { PagedList } from '../common/PagedList';
-import { QueryContent } from '../common/QueryContent';
-import { StackScreen } from '../common/StackScreen';
-import { useHistoryStartDate } from '../common/useProAccess';
 import { WeightChartCard } from './WeightChartCard';
 import { WeightRow } from './WeightRow';
 

@@ -14,10 +14,10 @@ import { IconTile } from '@/design/IconTile';
 import { Row } from '@/design/Layout';
 import { Text } from '@/design/Text';
 import { spacing } from '@/design/tokens';
+import { useToday } from '@/features/common/clock';
+import { useLogbookQuery } from '@/features/common/logbookQueries';
+import { useHistoryStartDate } from '@/features/common/useProAccess';
 import { useI18n } from '@/i18n/useI18n';
-import { useToday } from '../common/clock';
-import { useLogbookQuery } from '../common/logbookQueries';
-import { useHistoryStartDate } from '../common/useProAccess';
 import { useWeightFormat } from './useWeightFormat';
 
 /** Today's half-width tile. It opens the Weight screen, and its plus button opens the editor. */

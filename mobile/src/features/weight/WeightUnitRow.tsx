@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconTile } from '@/design/IconTile';
 import { ItemRow } from '@/design/ItemRow';
+import { useUpdateSettings } from '@/features/common/useLogbookMutation';
 import { useI18n } from '@/i18n/useI18n';
-import { useUpdateSettings } from '../common/useLogbookMutation';
 import { useWeightFormat } from './useWeightFormat';
 import { WeightUnitControl } from './WeightUnitControl';
 

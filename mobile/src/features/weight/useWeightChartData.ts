@@ -3,7 +3,7 @@ import type { DateRange } from '@/core/calendar';
 import type { Compound } from '@/core/model';
 import type { DoseMarker } from '@/core/weightChart';
 import { listDoseMarkers, readWeightSeries, type WeightSeries } from '@/db/weightChart';
-import { useLogbookQuery } from '../common/logbookQueries';
+import { useLogbookQuery } from '@/features/common/logbookQueries';
 
 /** Includes the inputs, so that data kept during a reload is drawn on its own axis. */
 export interface WeightChartData extends WeightSeries {

@@ -2,8 +2,8 @@ import { getRecordedDate, type RecordedDateTime } from '@/core/calendar';
 import { listDoseSteps, type WeightSample, type WeightSummary } from '@/core/weightChart';
 import { convertFromKg } from '@/core/weightUnits';
 import type { PointDescription } from '@/design/charts/ChartMarkers';
+import { useToday } from '@/features/common/clock';
 import { useI18n } from '@/i18n/useI18n';
-import { useToday } from '../common/clock';
 import type { WeightChartData } from './useWeightChartData';
 import { useWeightFormat } from './useWeightFormat';
 

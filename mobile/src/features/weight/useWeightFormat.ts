@@ -1,7 +1,7 @@
 import type { WeightUnit } from '@/core/model';
 import { calculateWeightChange, toDisplayWeight } from '@/core/weightUnits';
+import { useSettings } from '@/features/common/useSettings';
 import { useI18n } from '@/i18n/useI18n';
-import { useSettings } from '../common/useSettings';
 
 export interface WeightFormat {
   /** The setting, or else the unit of the device's region. */

@@ -8,8 +8,11 @@ import {
   isWeightInRange,
   MAX_WEIGHT_FRACTION_DIGITS,
 } from '@/core/weightUnits';
+import {
+  createDecimalSchema,
+  createPastDateTimeSchema,
+} from '@/features/common/forms/fieldSchemas';
 import type { I18n } from '@/i18n/createI18n';
-import { createDecimalSchema, createPastDateTimeSchema } from '../common/forms/fieldSchemas';
 
 export interface WeightValues {
   /** In `unit`. */
