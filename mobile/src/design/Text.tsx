@@ -34,6 +34,8 @@ export function Text({
   const isDisplay = typography[variant].fontSize >= DISPLAY_FONT_SIZE;
   return (
     <NativeText
+      // Otherwise iOS breaks a Korean line inside a word.
+      lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={isDisplay ? MAX_DISPLAY_FONT_SCALE : maxFontScale}
       style={[
         typography[variant],
